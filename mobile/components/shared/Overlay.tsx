@@ -1,0 +1,62 @@
+import type { PropsWithChildren } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { ToastOutlet } from '@/components/ui';
+import { useStyles, type Theme } from '@/theme';
+
+interface OverlayProps extends PropsWithChildren {
+  /** The dialog's name for a screen reader. */
+  label: string;
+  /** Where the content sits. */
+  placement: 'bottom' | 'centre';
+  /** Called for the backdrop, Android's back button, Escape and VoiceOver's escape gesture. */
+  onClose: () => void;
+}
+
+/** The dimmed layer under sheets and dialogs, which keeps them in the column and off the keyboard. */
+export function Overlay({ label, placement, onClose, children }: OverlayProps) {
+  const styles = useStyles(createStyles);
+  const { top } = useSafeAreaInsets();
+
+  const layer = (
+    <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.scrim}>
+      {/* Not a Pressable, which would take the focus ahead of the content. */}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[styles.column, styles[placement], { paddingTop: top }]}>
+        {children}
+        <ToastOutlet />
+      </View>
+    </KeyboardAvoidingView>
+  );
+
+  // iOS presents one Modal at a time and drops the second, such as a question asked from a sheet.
+  if (Platform.OS === 'ios')
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{layer}</FullWindowOverlay>
+    );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={() => onClose()}
+    >
+      {layer}
+    </Modal>
+  );
+}
+
+const createStyles = ({ colors, sizes }: Theme) =>
+  StyleSheet.create({
+    scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+    column: { flex: 1, width: '100%', maxWidth: sizes.column, pointerEvents: 'box-none' },
+    bottom: { justifyContent: 'flex-end' },
+    centre: { justifyContent: 'center', alignItems: 'center' },
+  });

@@ -1,0 +1,136 @@
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  Animated,
+  Easing,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, InsideGutter, Text } from '@/components/ui';
+import { useStyles, type Theme } from '@/theme';
+import { Overlay } from './Overlay';
+
+const RISE_MS = 220;
+
+export interface SheetProps extends PropsWithChildren {
+  /** The children are mounted only while this is true. */
+  visible: boolean;
+  onClose: () => void;
+  /** The heading, and the dialog's name for a screen reader. */
+  title: string;
+  /** A line under the title. */
+  subtitle?: string;
+  /** Stays under the scrolling content. */
+  footer?: ReactNode;
+  /** Turn it off for a list that scrolls by itself: the sheet then stands tall, with no padding. */
+  scroll?: boolean;
+}
+
+export function Sheet({ visible, ...props }: SheetProps) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  subtitle,
+  footer,
+  scroll = true,
+  children,
+}: Omit<SheetProps, 'visible'>) {
+  const styles = useStyles(createStyles);
+  const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [translateY] = useState(() => new Animated.Value(height / 2));
+  useEffect(() => {
+    const rise = Animated.timing(translateY, {
+      toValue: 0,
+      duration: RISE_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    rise.start();
+    return () => rise.stop();
+  }, [translateY]);
+
+  return (
+    <Overlay label={title} placement="bottom" onClose={onClose}>
+      <Animated.View
+        style={[
+          styles.sheet,
+          !scroll && styles.fill,
+          { paddingBottom: bottom, transform: [{ translateY }] },
+        ]}
+      >
+        <View>
+          <View style={styles.handle} />
+          <View style={styles.head}>
+            <View style={styles.titles}>
+              <Text role="heading" aria-level={2} variant="title" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="footnote" tone="secondary">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            <IconButton icon="close" tone="secondary" label="Close" onPress={onClose} />
+          </View>
+        </View>
+        <InsideGutter value={scroll}>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+        </InsideGutter>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const createStyles = ({ colors, spacing, radii, sizes }: Theme) =>
+  StyleSheet.create({
+    sheet: {
+      flexShrink: 1,
+      marginTop: spacing.xxl,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      backgroundColor: colors.page,
+    },
+    fill: { flex: 1 },
+    handle: {
+      alignSelf: 'center',
+      width: sizes.avatar.md,
+      height: spacing.xs,
+      marginTop: spacing.sm,
+      borderRadius: radii.pill,
+      backgroundColor: colors.line,
+    },
+    head: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+    titles: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.sm + spacing.xxs },
+    content: {
+      gap: spacing.md,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.xxs,
+      paddingBottom: spacing.lg,
+    },
+    footer: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+      borderTopWidth: sizes.border,
+      borderTopColor: colors.line,
+    },
+  });

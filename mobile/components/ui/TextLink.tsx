@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import type { Tone } from '@/theme';
+import type { Action } from './Button';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface TextLinkProps extends Action {
+  /** The colour of the words. */
+  tone?: Tone;
+}
+
+/** A button of bare words, which line up with the text around them: "Verify more". */
+export function TextLink({ label, onPress, tone = 'accent' }: TextLinkProps) {
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={styles.link}>
+      <Text variant="subhead" weight="semibold" tone={tone}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ link: { justifyContent: 'center' } });

@@ -1,0 +1,14 @@
+import { TextField, type TextFieldProps } from './TextField';
+
+/** Keeps the text as typed or pasted, so that a foreign number is refused and never reshaped. */
+export function PhoneField(props: TextFieldProps) {
+  return (
+    <TextField
+      prefix="+234"
+      inputMode="tel"
+      autoComplete="tel"
+      placeholder="803 123 4567"
+      {...props}
+    />
+  );
+}
