@@ -1,0 +1,3 @@
+import type { OrderListener } from '../orders/listener';
+
+export const followWinnersOrder: OrderListener = async () => {};

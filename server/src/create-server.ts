@@ -1,0 +1,91 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import express from 'express';
+import type { Logger } from 'pino';
+import { authenticate } from './accounts/sessions';
+import { assembleAreas } from './areas';
+import { createLimiter } from './platform/allowance';
+import { auditAreas, dailyAudit } from './platform/audit';
+import type { Context } from './platform/context';
+import { createPool, databaseOn, migrateDatabase } from './platform/database';
+import { serveHttp } from './platform/http';
+import { createSocketServer, serveSockets } from './platform/realtime';
+import { createSweeper, createSweepQueue, migrateSweepQueue } from './platform/sweeps';
+import type { Ports } from './ports';
+
+export interface ServerOptions extends Ports {
+  databaseUrl: string;
+  migrationsFolder: string;
+  secret: string;
+  log: Logger;
+  /** How many proxies stand between a phone and this process. */
+  trustedProxies?: number;
+}
+
+const REQUEST_CONNECTIONS = 10;
+// The job queue and the event relay each keep one connection listening.
+const BACKGROUND_CONNECTIONS = 4;
+
+/** Migrates the database and assembles the server. Nothing is served or swept until `listen`. */
+export async function createServer({
+  databaseUrl,
+  migrationsFolder,
+  trustedProxies = 0,
+  ...given
+}: ServerOptions) {
+  const { log, clock } = given;
+  const pool = createPool(databaseUrl, log, REQUEST_CONNECTIONS);
+  const backgroundPool = createPool(databaseUrl, log, BACKGROUND_CONNECTIONS);
+  await migrateDatabase(pool, migrationsFolder, () => migrateSweepQueue(backgroundPool, log));
+
+  const app = express().set('trust proxy', trustedProxies).set('etag', false);
+  const http = createHttpServer(app);
+  const db = databaseOn(pool);
+  const runningEffects = new Set<Promise<unknown>>();
+  const ctx: Context = {
+    ...given,
+    db,
+    pool,
+    io: createSocketServer(http, backgroundPool, log),
+    limiter: createLimiter(pool),
+    queueSweep: createSweepQueue(db, clock),
+    afterCommit(effect) {
+      const running = (async () => effect())()
+        .catch((err) => log.warn({ err }, 'a step after a commit failed'))
+        .finally(() => runningEffects.delete(running));
+      runningEffects.add(running);
+    },
+  };
+
+  const areas = assembleAreas();
+  serveHttp(app, ctx, areas, authenticate);
+  serveSockets(ctx, areas, authenticate);
+  const sweeper = createSweeper(ctx, [
+    ...areas.flatMap((area) => area.sweeps ?? []),
+    dailyAudit(areas),
+  ]);
+  let stopSweeping: (() => Promise<void>) | undefined;
+
+  return {
+    ctx,
+    runDue: sweeper.runDue,
+    audit: () => auditAreas(ctx, areas),
+
+    /** Returns the port, which the system picks if asked for 0. */
+    async listen(port: number, host?: string): Promise<number> {
+      await once(http.listen(port, host), 'listening');
+      stopSweeping = await sweeper.start(backgroundPool);
+      return (http.address() as AddressInfo).port;
+    },
+
+    /** Takes no new work, and finishes what is in flight. */
+    async close() {
+      await Promise.all([ctx.io.close(), Promise.resolve(stopSweeping?.())]);
+      await Promise.all(runningEffects);
+      await Promise.all([pool.end(), backgroundPool.end()]);
+    },
+  };
+}
+
+export type ZagayeServer = Awaited<ReturnType<typeof createServer>>;

@@ -1,0 +1,41 @@
+import type { ClientEvents, ServerEvents } from '@zagaye/contract';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { RateLimiterPostgres } from 'rate-limiter-flexible';
+import type { Server, Socket } from 'socket.io';
+import type { Ports } from '../ports';
+
+export interface Caller {
+  userId: string;
+  sessionId: string;
+  /** The code was right but the PIN has not been given yet. */
+  locked: boolean;
+}
+
+/** Turns a bearer token into its caller, or refuses with the reason that the session ended. */
+export type Authenticate = (ctx: Context, token: string) => Promise<Caller>;
+
+type NoEvents = Record<never, never>;
+export type SocketServer = Server<ClientEvents, ServerEvents, NoEvents, Caller>;
+export type UserSocket = Socket<ClientEvents, ServerEvents, NoEvents, Caller>;
+
+/** The first argument of nearly every server function. */
+export interface Context extends Ports {
+  db: NodePgDatabase;
+  pool: Pool;
+  io: SocketServer;
+  log: Logger;
+  limiter: RateLimiterPostgres;
+  /** Keys every hash of a PIN, code, BVN or NIN. It is never in the database. */
+  secret: string;
+  /** Runs once the transaction has committed, or at once outside one. A failure is logged. */
+  afterCommit(effect: () => unknown): void;
+  /** Queues a run of a sweep. Use `wake`, which waits for the commit. */
+  queueSweep(name: string, at: Date): Promise<void>;
+}
+
+/** A context whose `db` is inside one open transaction. */
+export interface Tx extends Context {
+  inTransaction: true;
+}

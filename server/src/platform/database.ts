@@ -1,0 +1,98 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Context, Tx } from './context';
+
+const MIGRATION_LOCK = 0x5a616761;
+const UNIQUE_VIOLATION = '23505';
+
+export function createPool(databaseUrl: string, log: Logger, max: number): pg.Pool {
+  const pool = new pg.Pool({ connectionString: databaseUrl, max, application_name: 'zagaye' });
+  // Without both listeners, a dropped connection would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) =>
+    client.on('error', (err) => log.warn({ err }, 'lost a database connection')),
+  );
+  return pool;
+}
+
+/** Servers that start together take turns, and the later ones find nothing left to do. */
+export async function migrateDatabase(
+  pool: pg.Pool,
+  migrationsFolder: string,
+  andThen: () => Promise<void>,
+) {
+  const client = await pool.connect();
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(client), { migrationsFolder });
+    await andThen();
+  } finally {
+    // Closing the connection gives the lock back.
+    client.release(true);
+  }
+}
+
+const handles = new WeakMap<pg.Pool | pg.PoolClient, NodePgDatabase>();
+
+/** One lasting handle a connection, so that its prepared statements outlive a transaction. */
+export function databaseOn(connection: pg.Pool | pg.PoolClient): NodePgDatabase {
+  if (!handles.has(connection))
+    handles.set(connection, drizzle(connection, { casing: 'snake_case' }));
+  return handles.get(connection)!;
+}
+
+/** Runs `work` in a transaction, or in the caller's if one is open. Call nothing outside from it. */
+export async function transaction<T>(ctx: Context | Tx, work: (tx: Tx) => Promise<T>): Promise<T> {
+  if ('inTransaction' in ctx) return work(ctx);
+
+  const client = await ctx.pool.connect();
+  const effects: (() => unknown)[] = [];
+  let result: T;
+  try {
+    await client.query('begin');
+    result = await work({
+      ...ctx,
+      db: databaseOn(client),
+      afterCommit: (effect) => effects.push(effect),
+      inTransaction: true,
+    });
+    await client.query('commit');
+  } catch (error) {
+    await client.query('rollback').then(() => client.release(), client.release);
+    throw error;
+  }
+  client.release();
+  for (const effect of effects) ctx.afterCommit(effect);
+  return result;
+}
+
+type Values = Record<string, unknown>;
+interface Prepared<Result> {
+  execute(values: Values): Promise<Result>;
+}
+
+let statementCount = 0;
+
+/** A hot query, built and planned once a connection. Its values are `sql.placeholder`s. */
+export function statement<Result>(
+  build: (db: NodePgDatabase) => { prepare(name: string): Prepared<Result> },
+) {
+  const name = `statement_${++statementCount}`;
+  const prepared = new WeakMap<NodePgDatabase, Prepared<Result>>();
+  return ({ db }: Context, values: Values) => {
+    if (!prepared.has(db)) prepared.set(db, build(db).prepare(name));
+    return prepared.get(db)!.execute(values);
+  };
+}
+
+/** Whether a failed query broke the unique constraint or index of this name. */
+export function violatesUnique(error: unknown, constraint: string): boolean {
+  const cause = error instanceof Error && error.cause;
+  return (
+    cause instanceof pg.DatabaseError &&
+    cause.code === UNIQUE_VIOLATION &&
+    cause.constraint === constraint
+  );
+}

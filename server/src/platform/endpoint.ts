@@ -1,0 +1,66 @@
+import type { CheckedInput, Reply, Route } from '@zagaye/contract';
+import type { Request, Response } from 'express';
+import type { Authenticate, Caller, Context } from './context';
+import { notFound, parseOrRefuse, Refusal } from './refusal';
+
+type Call<R extends Route> = (R['access'] extends 'public' ? unknown : Caller) & {
+  input: CheckedInput<R>;
+  request: Request;
+  /** Only for a route that replies with a file. */
+  response: Response;
+};
+
+export interface Endpoint {
+  route: Route;
+  answer(
+    ctx: Context,
+    authenticate: Authenticate,
+    request: Request,
+    response: Response,
+  ): Promise<unknown>;
+}
+
+/** The one gate for REST calls and sockets. */
+export async function admit(
+  ctx: Context,
+  authenticate: Authenticate,
+  token: unknown,
+  access?: Route['access'],
+): Promise<Caller> {
+  if (typeof token !== 'string' || token === '') {
+    throw new Refusal('unauthenticated', 'Sign in to continue.');
+  }
+  const caller = await authenticate(ctx, token);
+  if (caller.locked && access !== 'locked') {
+    throw new Refusal('pin_required', 'Enter your PIN to continue.');
+  }
+  return caller;
+}
+
+function readInput(route: Route, request: Request) {
+  const params = route.params?.safeParse(request.params);
+  if (params?.error) throw notFound('page');
+  const sent: unknown = route.method === 'GET' ? request.query : (request.body ?? {});
+  return { ...(route.input && parseOrRefuse(route.input, sent)), ...params?.data };
+}
+
+/** Binds a handler to its route. The handler sees only an admitted caller and checked input. */
+export function endpoint<R extends Route>(
+  route: R,
+  handle: (ctx: Context, call: Call<R>) => Promise<Reply<R>>,
+): Endpoint {
+  return {
+    route,
+    async answer(ctx, authenticate, request, response) {
+      const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+      const caller =
+        route.access === 'public' ? null : await admit(ctx, authenticate, token, route.access);
+      return handle(ctx, {
+        ...caller,
+        input: readInput(route, request),
+        request,
+        response,
+      } as Call<R>);
+    },
+  };
+}

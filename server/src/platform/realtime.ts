@@ -1,0 +1,76 @@
+import type { Server as HttpServer } from 'node:http';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { LIMITS, type ServerEvents } from '@zagaye/contract';
+import { getTableName } from 'drizzle-orm';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { Server } from 'socket.io';
+import type { Area } from './area';
+import type { Authenticate, Context, SocketServer } from './context';
+import { admit } from './endpoint';
+import { toApiError } from './refusal';
+import { socketAttachments } from './tables';
+
+export const userChannel = (userId: string) => `user:${userId}`;
+export const sessionChannel = (sessionId: string) => `session:${sessionId}`;
+
+/** WebSocket only, so that a load balancer needs no sticky sessions. */
+export const createSocketServer = (http: HttpServer, pool: Pool, log: Logger): SocketServer =>
+  new Server(http, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: LIMITS.bodyBytes,
+    adapter: createAdapter(pool, {
+      tableName: getTableName(socketAttachments),
+      errorHandler: (err) => log.warn({ err }, 'could not relay an event'),
+    }),
+  });
+
+export function serveSockets(ctx: Context, areas: Area[], authenticate: Authenticate) {
+  ctx.io.use((socket, next) => {
+    admit(ctx, authenticate, socket.handshake.auth.token).then(
+      (caller) => {
+        socket.data = caller;
+        next();
+      },
+      (thrown) => {
+        const data = toApiError(thrown, ctx.log);
+        next(Object.assign(new Error(data.message), { data }));
+      },
+    );
+  });
+
+  ctx.io.on('connection', (socket) => {
+    const { userId, sessionId } = socket.data;
+    Promise.all([
+      Promise.resolve(socket.join([userChannel(userId), sessionChannel(sessionId)])),
+      ...areas.map(async (area) => area.onSocket?.(ctx, socket)),
+    ]).catch((err) => {
+      // Closing the transport makes the client connect again, where a half-joined socket would miss events.
+      ctx.log.warn({ err }, 'could not set a socket up');
+      socket.conn.close();
+    });
+  });
+}
+
+/** Sends an event to every socket in these channels, once the transaction has committed. */
+export function emitTo<Event extends keyof ServerEvents>(
+  ctx: Context,
+  channels: string[],
+  event: Event,
+  ...payload: Parameters<ServerEvents[Event]>
+) {
+  // To Socket.IO, no channel means everyone.
+  if (channels.length === 0) return;
+  const io: Server = ctx.io;
+  ctx.afterCommit(() => io.to(channels).emit<string>(event, ...payload));
+}
+
+export function emitToUsers<Event extends keyof ServerEvents>(
+  ctx: Context,
+  userIds: string[],
+  event: Event,
+  ...payload: Parameters<ServerEvents[Event]>
+) {
+  emitTo(ctx, userIds.map(userChannel), event, ...payload);
+}
