@@ -1,0 +1,125 @@
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone" text,
+	"display_name" text DEFAULT '' NOT NULL,
+	"photo_url" text,
+	"tier" smallint DEFAULT 0 NOT NULL,
+	"pin_hash" text,
+	"pin_fail_count" smallint DEFAULT 0 NOT NULL,
+	"pin_locked_until" timestamp (3) with time zone,
+	"payments_paused_until" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"partner_ref" text,
+	"net_kobo" bigint DEFAULT 0 NOT NULL,
+	"reserved_kobo" bigint DEFAULT 0 NOT NULL,
+	"receivable_kobo" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "ledger_accounts_partnerRef_unique" UNIQUE("partner_ref"),
+	CONSTRAINT "no_overdraft" CHECK ("ledger_accounts"."net_kobo" - "ledger_accounts"."reserved_kobo" + "ledger_accounts"."receivable_kobo" >= 0),
+	CONSTRAINT "no_negative_claims" CHECK ("ledger_accounts"."reserved_kobo" >= 0 and "ledger_accounts"."receivable_kobo" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "postings" (
+	"serial" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "postings_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"reference" text NOT NULL,
+	"reversal" boolean NOT NULL,
+	"from_account_id" uuid NOT NULL,
+	"to_account_id" uuid NOT NULL,
+	"amount_kobo" bigint NOT NULL,
+	"posted_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "posted_once" UNIQUE("reference","reversal"),
+	CONSTRAINT "positive_posting" CHECK ("postings"."amount_kobo" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "legs" (
+	"reference" text PRIMARY KEY NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"from_account_id" uuid NOT NULL,
+	"to_account_id" uuid NOT NULL,
+	"amount_kobo" bigint NOT NULL,
+	"state" text NOT NULL,
+	"tries" integer NOT NULL,
+	"refusals" integer NOT NULL,
+	"next_try_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"purpose" text NOT NULL,
+	"handler" text NOT NULL,
+	"started_by" text NOT NULL,
+	"state" text NOT NULL,
+	"scoped_key" text NOT NULL,
+	"fingerprint" text,
+	"slot" text,
+	"from_user_id" uuid,
+	"to_user_id" uuid,
+	"from_account_id" uuid NOT NULL,
+	"to_account_id" uuid NOT NULL,
+	"amount_kobo" bigint NOT NULL,
+	"fee_kobo" bigint NOT NULL,
+	"refund_of" uuid,
+	"provider_ref" text NOT NULL,
+	"recipient" jsonb NOT NULL,
+	"conversation_id" uuid,
+	"from_label" text NOT NULL,
+	"to_label" text NOT NULL,
+	"sender_name" text NOT NULL,
+	"recipient_name" text NOT NULL,
+	"description" text NOT NULL,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"settled_at" timestamp (3) with time zone,
+	"reversed_at" timestamp (3) with time zone,
+	CONSTRAINT "payments_scopedKey_unique" UNIQUE("scoped_key"),
+	CONSTRAINT "fee_within_amount" CHECK ("payments"."fee_kobo" between 0 and "payments"."amount_kobo")
+);
+--> statement-breakpoint
+CREATE TABLE "statement_mark" (
+	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	"cursor" text
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea",
+	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+ALTER TABLE "postings" ADD CONSTRAINT "postings_from_account_id_ledger_accounts_id_fk" FOREIGN KEY ("from_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "postings" ADD CONSTRAINT "postings_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "legs" ADD CONSTRAINT "legs_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "legs" ADD CONSTRAINT "legs_from_account_id_ledger_accounts_id_fk" FOREIGN KEY ("from_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "legs" ADD CONSTRAINT "legs_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_from_account_id_ledger_accounts_id_fk" FOREIGN KEY ("from_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_refund_of_payments_id_fk" FOREIGN KEY ("refund_of") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "postings_from_account_id_index" ON "postings" USING btree ("from_account_id");--> statement-breakpoint
+CREATE INDEX "postings_to_account_id_index" ON "postings" USING btree ("to_account_id");--> statement-breakpoint
+CREATE INDEX "legs_payment_id_index" ON "legs" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "due_legs" ON "legs" USING btree ("next_try_at") WHERE "legs"."state" = 'sending';--> statement-breakpoint
+CREATE INDEX "incoming_legs" ON "legs" USING btree ("to_account_id") WHERE "legs"."state" in ('waiting', 'sending');--> statement-breakpoint
+CREATE UNIQUE INDEX "one_live_payment" ON "payments" USING btree ("slot") WHERE "payments"."slot" is not null and "payments"."state" in ('processing', 'succeeded');--> statement-breakpoint
+CREATE INDEX "payments_from_user_id_serial_index" ON "payments" USING btree ("from_user_id","serial");--> statement-breakpoint
+CREATE INDEX "payments_to_user_id_serial_index" ON "payments" USING btree ("to_user_id","serial");--> statement-breakpoint
+CREATE INDEX "payments_from_user_id_created_at_index" ON "payments" USING btree ("from_user_id","created_at");--> statement-breakpoint
+CREATE INDEX "payments_to_user_id_purpose_settled_at_index" ON "payments" USING btree ("to_user_id","purpose","settled_at");--> statement-breakpoint
+CREATE INDEX "refunds_given" ON "payments" USING btree ("from_user_id","settled_at") WHERE "payments"."refund_of" is not null;--> statement-breakpoint
+CREATE INDEX "payments_refund_of_index" ON "payments" USING btree ("refund_of") WHERE "payments"."refund_of" is not null;
