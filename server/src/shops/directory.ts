@@ -1,0 +1,84 @@
+import type { CheckedInput, ListedShop, Page, routes } from '@zagaye/contract';
+import { and, desc, eq, exists, inArray, type SQL } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+import type { Context } from '../platform/context';
+import { olderThan, toPage } from '../platform/paging';
+import { onSale } from './items';
+import { selectShops } from './shops';
+import { items, shops } from './tables';
+import { hasWords } from './word-search';
+
+const PREVIEW_ITEMS = 3;
+
+/** Each shop's newest few items among those that meet the condition. */
+function previewItems(ctx: Context, shopIds: string[], condition?: SQL) {
+  const newest = ctx.db
+    .select()
+    .from(items)
+    .where(and(eq(items.shopId, shops.id), onSale, condition))
+    .orderBy(desc(items.serial))
+    .limit(PREVIEW_ITEMS)
+    .as('newest');
+  return ctx.db
+    .select({
+      shopId: shops.id,
+      item: {
+        id: newest.id,
+        title: newest.title,
+        priceKobo: newest.priceKobo,
+        photos: newest.photos,
+      },
+    })
+    .from(shops)
+    .crossJoinLateral(newest)
+    .where(inArray(shops.id, shopIds))
+    .orderBy(desc(newest.serial));
+}
+
+export async function listShops(
+  ctx: Context,
+  { search, ownerId, cursor, limit }: CheckedInput<typeof routes.listShops>,
+): Promise<Page<ListedShop>> {
+  const inRange = and(
+    ownerId ? eq(shops.ownerId, ownerId) : undefined,
+    olderThan(shops.serial, cursor),
+  );
+  const pageWhere = (condition: SQL) =>
+    ctx.db
+      .select({ id: shops.id })
+      .from(shops)
+      .where(and(inRange, condition))
+      .orderBy(desc(shops.serial))
+      .limit(limit + 1);
+  const sells = (typed: string) =>
+    exists(
+      ctx.db
+        .select({ id: items.id })
+        .from(items)
+        .where(and(eq(items.shopId, shops.id), onSale, hasWords(items.titleWords, typed))),
+    );
+  // A page from each side, where one "or" could use neither index.
+  const matches = (typed: string) =>
+    inArray(shops.id, union(pageWhere(hasWords(shops.nameWords, typed)), pageWhere(sells(typed))));
+
+  const rows = await selectShops(ctx, search ? matches(search) : inRange)
+    .orderBy(desc(shops.serial))
+    .limit(limit + 1);
+
+  const shopIds = rows.map((row) => row.shop.id);
+  const [newest, found] = await Promise.all([
+    previewItems(ctx, shopIds),
+    search ? previewItems(ctx, shopIds, hasWords(items.titleWords, search)) : [],
+  ]);
+  function previewOf(shopId: string) {
+    const isHere = (row: { shopId: string }) => row.shopId === shopId;
+    return (found.some(isHere) ? found : newest).filter(isHere).map((row) => row.item);
+  }
+
+  return toPage(
+    rows,
+    limit,
+    (row) => row.serial,
+    ({ shop, owner }) => ({ ...shop, owner, preview: previewOf(shop.id) }),
+  );
+}
