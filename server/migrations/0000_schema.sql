@@ -101,6 +101,35 @@ CREATE TABLE "socket_io_attachments" (
 	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
+CREATE TABLE "items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "items_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"shop_id" uuid NOT NULL,
+	"client_id" uuid,
+	"title" text NOT NULL,
+	"title_words" "tsvector" NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"price_kobo" bigint NOT NULL,
+	"stock" integer NOT NULL,
+	"photos" text[] DEFAULT '{}' NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "item_added_once" UNIQUE("shop_id","client_id"),
+	CONSTRAINT "stock_not_negative" CHECK ("items"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "shops" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "shops_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"name_words" "tsvector" NOT NULL,
+	"description" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"completed_orders" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "shops_ownerId_unique" UNIQUE("owner_id")
+);
+--> statement-breakpoint
 ALTER TABLE "postings" ADD CONSTRAINT "postings_from_account_id_ledger_accounts_id_fk" FOREIGN KEY ("from_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "postings" ADD CONSTRAINT "postings_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "legs" ADD CONSTRAINT "legs_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -111,6 +140,8 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_to_user_id_users_id_fk" FOREIGN 
 ALTER TABLE "payments" ADD CONSTRAINT "payments_from_account_id_ledger_accounts_id_fk" FOREIGN KEY ("from_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_refund_of_payments_id_fk" FOREIGN KEY ("refund_of") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "postings_from_account_id_index" ON "postings" USING btree ("from_account_id");--> statement-breakpoint
 CREATE INDEX "postings_to_account_id_index" ON "postings" USING btree ("to_account_id");--> statement-breakpoint
 CREATE INDEX "legs_payment_id_index" ON "legs" USING btree ("payment_id");--> statement-breakpoint
@@ -122,4 +153,8 @@ CREATE INDEX "payments_to_user_id_serial_index" ON "payments" USING btree ("to_u
 CREATE INDEX "payments_from_user_id_created_at_index" ON "payments" USING btree ("from_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_to_user_id_purpose_settled_at_index" ON "payments" USING btree ("to_user_id","purpose","settled_at");--> statement-breakpoint
 CREATE INDEX "refunds_given" ON "payments" USING btree ("from_user_id","settled_at") WHERE "payments"."refund_of" is not null;--> statement-breakpoint
-CREATE INDEX "payments_refund_of_index" ON "payments" USING btree ("refund_of") WHERE "payments"."refund_of" is not null;
+CREATE INDEX "payments_refund_of_index" ON "payments" USING btree ("refund_of") WHERE "payments"."refund_of" is not null;--> statement-breakpoint
+CREATE INDEX "items_shop_id_serial_index" ON "items" USING btree ("shop_id","serial");--> statement-breakpoint
+CREATE INDEX "items_title_words_index" ON "items" USING gin ("title_words");--> statement-breakpoint
+CREATE INDEX "shops_serial_index" ON "shops" USING btree ("serial");--> statement-breakpoint
+CREATE INDEX "shops_name_words_index" ON "shops" USING gin ("name_words");
