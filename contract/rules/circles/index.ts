@@ -1,0 +1,4 @@
+export * from './cells';
+export * from './schedule';
+export * from './standing';
+export * from './terms';
