@@ -1,16 +1,38 @@
+CREATE TABLE "codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"address_hash" text NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" smallint NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"locked" boolean NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	"ended_by" text,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"phone" text,
 	"display_name" text DEFAULT '' NOT NULL,
 	"photo_url" text,
+	"email" text,
+	"code_channel" text DEFAULT 'sms' NOT NULL,
 	"tier" smallint DEFAULT 0 NOT NULL,
 	"pin_hash" text,
 	"pin_fail_count" smallint DEFAULT 0 NOT NULL,
+	"pin_misses" text[] DEFAULT '{}' NOT NULL,
 	"pin_locked_until" timestamp (3) with time zone,
 	"payments_paused_until" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
-	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+	CONSTRAINT "one_account_a_number" UNIQUE("phone")
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
@@ -96,6 +118,19 @@ CREATE TABLE "uploads" (
 	"duration_sec" integer,
 	"published" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notices_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"link" text NOT NULL,
+	"once_key" text,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "noticed_once" UNIQUE("user_id","once_key")
 );
 --> statement-breakpoint
 CREATE TABLE "legs" (
@@ -191,6 +226,7 @@ CREATE TABLE "shops" (
 	CONSTRAINT "shops_ownerId_unique" UNIQUE("owner_id")
 );
 --> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_first_user_id_users_id_fk" FOREIGN KEY ("first_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -203,6 +239,7 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_upload_id_uploads_id_fk" FOREIGN
 ALTER TABLE "postings" ADD CONSTRAINT "postings_from_account_id_ledger_accounts_id_fk" FOREIGN KEY ("from_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "postings" ADD CONSTRAINT "postings_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "legs" ADD CONSTRAINT "legs_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "legs" ADD CONSTRAINT "legs_from_account_id_ledger_accounts_id_fk" FOREIGN KEY ("from_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "legs" ADD CONSTRAINT "legs_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -213,6 +250,8 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_to_account_id_ledger_accounts_id
 ALTER TABLE "payments" ADD CONSTRAINT "payments_refund_of_payments_id_fk" FOREIGN KEY ("refund_of") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "codes_address_hash_sent_at_index" ON "codes" USING btree ("address_hash","sent_at");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_pair" ON "conversations" USING btree ("first_user_id","second_user_id");--> statement-breakpoint
 CREATE INDEX "conversation_members_by_conversation" ON "conversation_members" USING btree ("conversation_id","serial");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
@@ -222,6 +261,8 @@ CREATE INDEX "messages_by_upload" ON "messages" USING btree ("upload_id") WHERE 
 CREATE INDEX "postings_from_account_id_index" ON "postings" USING btree ("from_account_id");--> statement-breakpoint
 CREATE INDEX "postings_to_account_id_index" ON "postings" USING btree ("to_account_id");--> statement-breakpoint
 CREATE INDEX "uploads_by_owner" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "notices_user_id_serial_index" ON "notices" USING btree ("user_id","serial");--> statement-breakpoint
+CREATE INDEX "unread_notices" ON "notices" USING btree ("user_id") WHERE not "notices"."read";--> statement-breakpoint
 CREATE INDEX "legs_payment_id_index" ON "legs" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "due_legs" ON "legs" USING btree ("next_try_at") WHERE "legs"."state" = 'sending';--> statement-breakpoint
 CREATE INDEX "incoming_legs" ON "legs" USING btree ("to_account_id") WHERE "legs"."state" in ('waiting', 'sending');--> statement-breakpoint
