@@ -35,6 +35,37 @@ CREATE TABLE "users" (
 	CONSTRAINT "one_account_a_number" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "auctions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "auctions_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"client_id" uuid,
+	"item_id" uuid NOT NULL,
+	"shop_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"start_kobo" bigint NOT NULL,
+	"increment_kobo" bigint NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"highest_bid_kobo" bigint,
+	"highest_bidder_id" uuid,
+	"bid_count" integer DEFAULT 0 NOT NULL,
+	"state" text DEFAULT 'live' NOT NULL,
+	"conversation_ids" uuid[] NOT NULL,
+	"order_id" uuid,
+	"pay_by" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "auctions_orderId_unique" UNIQUE("order_id"),
+	CONSTRAINT "auction_started_once" UNIQUE("seller_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "bids" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bids_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"auction_id" uuid NOT NULL,
+	"bidder_id" uuid NOT NULL,
+	"amount_kobo" bigint NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -105,7 +136,7 @@ CREATE TABLE "postings" (
 	"amount_kobo" bigint NOT NULL,
 	"posted_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "posted_once" UNIQUE("reference","reversal"),
-	CONSTRAINT "positive_posting" CHECK ("postings"."amount_kobo" > 0)
+	CONSTRAINT "no_negative_posting" CHECK ("postings"."amount_kobo" >= 0)
 );
 --> statement-breakpoint
 CREATE TABLE "uploads" (
@@ -197,6 +228,33 @@ CREATE TABLE "socket_io_attachments" (
 	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "rooms_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"conversation_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"client_id" uuid,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"words" "tsvector" NOT NULL,
+	"category" text NOT NULL,
+	"fee_kobo" bigint NOT NULL,
+	"photo_url" text,
+	"member_count" integer NOT NULL,
+	CONSTRAINT "rooms_conversationId_unique" UNIQUE("conversation_id"),
+	CONSTRAINT "room_created_once" UNIQUE("owner_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "room_seats" (
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "room_seats_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"standing" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"payment_id" uuid,
+	CONSTRAINT "room_seats_room_id_user_id_pk" PRIMARY KEY("room_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "items_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -226,7 +284,32 @@ CREATE TABLE "shops" (
 	CONSTRAINT "shops_ownerId_unique" UNIQUE("owner_id")
 );
 --> statement-breakpoint
+CREATE TABLE "former_wallet_owners" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wallets" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"legal_name" text NOT NULL,
+	"person_ref" text NOT NULL,
+	"opening_reference" text NOT NULL,
+	"account_number" text,
+	"bank_name" text,
+	"ask_again_at" timestamp (3) with time zone NOT NULL,
+	"frozen" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "wallets_userId_unique" UNIQUE("user_id"),
+	CONSTRAINT "wallets_openingReference_unique" UNIQUE("opening_reference")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auctions" ADD CONSTRAINT "auctions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auctions" ADD CONSTRAINT "auctions_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auctions" ADD CONSTRAINT "auctions_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auctions" ADD CONSTRAINT "auctions_highest_bidder_id_users_id_fk" FOREIGN KEY ("highest_bidder_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bids" ADD CONSTRAINT "bids_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bids" ADD CONSTRAINT "bids_bidder_id_users_id_fk" FOREIGN KEY ("bidder_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_first_user_id_users_id_fk" FOREIGN KEY ("first_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -248,10 +331,22 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_to_user_id_users_id_fk" FOREIGN 
 ALTER TABLE "payments" ADD CONSTRAINT "payments_from_account_id_ledger_accounts_id_fk" FOREIGN KEY ("from_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_refund_of_payments_id_fk" FOREIGN KEY ("refund_of") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_seats" ADD CONSTRAINT "room_seats_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_seats" ADD CONSTRAINT "room_seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_seats" ADD CONSTRAINT "room_seats_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_wallet_owners" ADD CONSTRAINT "former_wallet_owners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_wallet_owners" ADD CONSTRAINT "former_wallet_owners_account_id_wallets_account_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."wallets"("account_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallets" ADD CONSTRAINT "wallets_account_id_ledger_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "codes_address_hash_sent_at_index" ON "codes" USING btree ("address_hash","sent_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "due_auctions" ON "auctions" USING btree ("ends_at") WHERE "auctions"."state" = 'live';--> statement-breakpoint
+CREATE INDEX "live_auctions_of_shop" ON "auctions" USING btree ("shop_id","serial") WHERE "auctions"."state" = 'live';--> statement-breakpoint
+CREATE INDEX "auctions_highest_bidder_id_index" ON "auctions" USING btree ("highest_bidder_id");--> statement-breakpoint
+CREATE INDEX "bids_auction_id_serial_index" ON "bids" USING btree ("auction_id","serial");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_pair" ON "conversations" USING btree ("first_user_id","second_user_id");--> statement-breakpoint
 CREATE INDEX "conversation_members_by_conversation" ON "conversation_members" USING btree ("conversation_id","serial");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
@@ -267,13 +362,20 @@ CREATE INDEX "legs_payment_id_index" ON "legs" USING btree ("payment_id");--> st
 CREATE INDEX "due_legs" ON "legs" USING btree ("next_try_at") WHERE "legs"."state" = 'sending';--> statement-breakpoint
 CREATE INDEX "incoming_legs" ON "legs" USING btree ("to_account_id") WHERE "legs"."state" in ('waiting', 'sending');--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_payment" ON "payments" USING btree ("slot") WHERE "payments"."slot" is not null and "payments"."state" in ('processing', 'succeeded');--> statement-breakpoint
-CREATE INDEX "payments_from_user_id_serial_index" ON "payments" USING btree ("from_user_id","serial");--> statement-breakpoint
-CREATE INDEX "payments_to_user_id_serial_index" ON "payments" USING btree ("to_user_id","serial");--> statement-breakpoint
-CREATE INDEX "payments_from_user_id_created_at_index" ON "payments" USING btree ("from_user_id","created_at");--> statement-breakpoint
+CREATE INDEX "payments_from_account_id_serial_index" ON "payments" USING btree ("from_account_id","serial");--> statement-breakpoint
+CREATE INDEX "payments_to_account_id_serial_index" ON "payments" USING btree ("to_account_id","serial");--> statement-breakpoint
+CREATE INDEX "payments_from_account_id_created_at_index" ON "payments" USING btree ("from_account_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_to_user_id_purpose_settled_at_index" ON "payments" USING btree ("to_user_id","purpose","settled_at");--> statement-breakpoint
 CREATE INDEX "refunds_given" ON "payments" USING btree ("from_user_id","settled_at") WHERE "payments"."refund_of" is not null;--> statement-breakpoint
 CREATE INDEX "payments_refund_of_index" ON "payments" USING btree ("refund_of") WHERE "payments"."refund_of" is not null;--> statement-breakpoint
+CREATE INDEX "rooms_serial_index" ON "rooms" USING btree ("serial");--> statement-breakpoint
+CREATE INDEX "rooms_category_serial_index" ON "rooms" USING btree ("category","serial");--> statement-breakpoint
+CREATE INDEX "rooms_words_index" ON "rooms" USING gin ("words");--> statement-breakpoint
+CREATE INDEX "room_seats_room_id_serial_index" ON "room_seats" USING btree ("room_id","serial");--> statement-breakpoint
+CREATE INDEX "room_seats_room_id_standing_serial_index" ON "room_seats" USING btree ("room_id","standing","serial");--> statement-breakpoint
+CREATE INDEX "room_seats_user_id_serial_index" ON "room_seats" USING btree ("user_id","serial");--> statement-breakpoint
 CREATE INDEX "items_shop_id_serial_index" ON "items" USING btree ("shop_id","serial");--> statement-breakpoint
 CREATE INDEX "items_title_words_index" ON "items" USING gin ("title_words");--> statement-breakpoint
 CREATE INDEX "shops_serial_index" ON "shops" USING btree ("serial");--> statement-breakpoint
-CREATE INDEX "shops_name_words_index" ON "shops" USING gin ("name_words");
+CREATE INDEX "shops_name_words_index" ON "shops" USING gin ("name_words");--> statement-breakpoint
+CREATE INDEX "unopened_wallets" ON "wallets" USING btree ("ask_again_at") WHERE "wallets"."account_number" is null;
