@@ -12,6 +12,7 @@ import {
   searchText,
   text,
 } from './fields';
+import { mediaUrl } from './media';
 import type { Routes } from './route';
 
 export const ROOM_FEE = { minKobo: naira(100), maxKobo: naira(100_000) } as const;
@@ -76,7 +77,7 @@ export const RoomDetails = z.object({
     .int(feeRange)
     .max(ROOM_FEE.maxKobo, feeRange)
     .refine((fee) => fee === 0 || fee >= ROOM_FEE.minKobo, feeRange),
-  photoUrl: z.string().min(1).max(200).nullable().optional(),
+  photoUrl: mediaUrl.nullable().optional(),
 });
 
 const byMember = byId.extend({ userId: id });

@@ -12,6 +12,7 @@ import {
   searchText,
   text,
 } from './fields';
+import { mediaUrl } from './media';
 import type { Routes } from './route';
 
 export const ITEM_RULES = {
@@ -68,7 +69,7 @@ export const ItemDetails = z.object({
   priceKobo: amountBetween('The price', ITEM_RULES.minPriceKobo, ITEM_RULES.maxPriceKobo),
   stock: z.int(stockRange).min(0, stockRange).max(ITEM_RULES.maxStock, stockRange),
   photos: z
-    .array(z.string().max(200))
+    .array(mediaUrl)
     .max(ITEM_RULES.photos, `An item can have ${ITEM_RULES.photos} photos at most`)
     .optional(),
   description: description.optional(),
