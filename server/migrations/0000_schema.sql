@@ -115,6 +115,65 @@ CREATE TABLE "messages" (
 	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "circle_members" (
+	"circle_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"accepted" boolean NOT NULL,
+	CONSTRAINT "circle_members_user_id_circle_id_pk" PRIMARY KEY("user_id","circle_id"),
+	CONSTRAINT "one_member_a_turn" UNIQUE("circle_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "circle_payouts" (
+	"payment_id" uuid PRIMARY KEY NOT NULL,
+	"circle_id" uuid NOT NULL,
+	"round" integer NOT NULL,
+	"delayed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "circle_rounds" (
+	"circle_id" uuid NOT NULL,
+	"round" integer NOT NULL,
+	"due_date" date NOT NULL,
+	"collector_id" uuid NOT NULL,
+	"pot_id" uuid NOT NULL,
+	"release" text,
+	"released_at" timestamp (3) with time zone,
+	"auto_release_on" date,
+	"remind_on" date,
+	CONSTRAINT "circle_rounds_circle_id_round_pk" PRIMARY KEY("circle_id","round")
+);
+--> statement-breakpoint
+CREATE TABLE "circles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "circles_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"organiser_id" uuid NOT NULL,
+	"client_id" uuid,
+	"conversation_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"amount_kobo" bigint NOT NULL,
+	"frequency" text NOT NULL,
+	"start_date" date NOT NULL,
+	"state" text DEFAULT 'forming' NOT NULL,
+	"current_round" integer DEFAULT 1 NOT NULL,
+	"member_count" integer NOT NULL,
+	"terms_version" integer DEFAULT 1 NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "circle_created_once" UNIQUE("organiser_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "contributions" (
+	"circle_id" uuid NOT NULL,
+	"round" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"payment_id" uuid,
+	"paid_at" timestamp (3) with time zone,
+	"refunded" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "contributions_circle_id_round_user_id_pk" PRIMARY KEY("circle_id","round","user_id"),
+	CONSTRAINT "paid_by_a_payment" CHECK ("contributions"."paid_at" is null or "contributions"."payment_id" is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" text NOT NULL,
@@ -319,6 +378,17 @@ ALTER TABLE "conversations" ADD CONSTRAINT "conversations_created_by_users_id_fk
 ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_members" ADD CONSTRAINT "circle_members_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_members" ADD CONSTRAINT "circle_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_payouts" ADD CONSTRAINT "circle_payouts_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_payouts" ADD CONSTRAINT "circle_payouts_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_rounds" ADD CONSTRAINT "circle_rounds_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_rounds" ADD CONSTRAINT "circle_rounds_collector_id_users_id_fk" FOREIGN KEY ("collector_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_rounds" ADD CONSTRAINT "circle_rounds_pot_id_ledger_accounts_id_fk" FOREIGN KEY ("pot_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circles" ADD CONSTRAINT "circles_organiser_id_users_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contributions" ADD CONSTRAINT "contributions_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contributions" ADD CONSTRAINT "contributions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contributions" ADD CONSTRAINT "contributions_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "postings" ADD CONSTRAINT "postings_from_account_id_ledger_accounts_id_fk" FOREIGN KEY ("from_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "postings" ADD CONSTRAINT "postings_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -353,6 +423,10 @@ CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("conversation
 CREATE UNIQUE INDEX "messages_one_per_client_id" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
 CREATE INDEX "messages_by_ref" ON "messages" USING btree ("ref_id") WHERE "messages"."ref_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_by_upload" ON "messages" USING btree ("upload_id") WHERE "messages"."upload_id" is not null;--> statement-breakpoint
+CREATE INDEX "circle_payouts_circle_id_round_index" ON "circle_payouts" USING btree ("circle_id","round");--> statement-breakpoint
+CREATE INDEX "rounds_to_release" ON "circle_rounds" USING btree ("auto_release_on") WHERE "circle_rounds"."auto_release_on" is not null;--> statement-breakpoint
+CREATE INDEX "rounds_to_remind" ON "circle_rounds" USING btree ("remind_on") WHERE "circle_rounds"."remind_on" is not null;--> statement-breakpoint
+CREATE INDEX "unpaid_cells" ON "contributions" USING btree ("user_id","circle_id","round") WHERE "contributions"."paid_at" is null;--> statement-breakpoint
 CREATE INDEX "postings_from_account_id_index" ON "postings" USING btree ("from_account_id");--> statement-breakpoint
 CREATE INDEX "postings_to_account_id_index" ON "postings" USING btree ("to_account_id");--> statement-breakpoint
 CREATE INDEX "uploads_by_owner" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
