@@ -223,6 +223,45 @@ CREATE TABLE "notices" (
 	CONSTRAINT "noticed_once" UNIQUE("user_id","once_key")
 );
 --> statement-breakpoint
+CREATE TABLE "order_counters" (
+	"shop_id" uuid PRIMARY KEY NOT NULL,
+	"last_number" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "orders_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"number" integer NOT NULL,
+	"version" integer NOT NULL,
+	"scoped_key" text,
+	"shop_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"lines" jsonb NOT NULL,
+	"held" boolean NOT NULL,
+	"fulfilment" text NOT NULL,
+	"deliver_to" jsonb,
+	"delivery_kobo" bigint,
+	"total_kobo" bigint NOT NULL,
+	"fee_kobo" bigint NOT NULL,
+	"state" text NOT NULL,
+	"processing" text,
+	"payment_id" uuid,
+	"refund_id" uuid,
+	"refunded_from" text,
+	"refund_request" jsonb,
+	"shipping_note" text,
+	"due_at" timestamp (3) with time zone,
+	"timeline" jsonb NOT NULL,
+	"search_words" "tsvector" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orders_scopedKey_unique" UNIQUE("scoped_key"),
+	CONSTRAINT "orders_sellerId_number_unique" UNIQUE("seller_id","number"),
+	CONSTRAINT "not_from_own_shop" CHECK ("orders"."buyer_id" <> "orders"."seller_id")
+);
+--> statement-breakpoint
 CREATE TABLE "legs" (
 	"reference" text PRIMARY KEY NOT NULL,
 	"payment_id" uuid NOT NULL,
@@ -393,6 +432,12 @@ ALTER TABLE "postings" ADD CONSTRAINT "postings_from_account_id_ledger_accounts_
 ALTER TABLE "postings" ADD CONSTRAINT "postings_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_counters" ADD CONSTRAINT "order_counters_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_refund_id_payments_id_fk" FOREIGN KEY ("refund_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "legs" ADD CONSTRAINT "legs_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "legs" ADD CONSTRAINT "legs_from_account_id_ledger_accounts_id_fk" FOREIGN KEY ("from_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "legs" ADD CONSTRAINT "legs_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -432,6 +477,13 @@ CREATE INDEX "postings_to_account_id_index" ON "postings" USING btree ("to_accou
 CREATE INDEX "uploads_by_owner" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_serial_index" ON "notices" USING btree ("user_id","serial");--> statement-breakpoint
 CREATE INDEX "unread_notices" ON "notices" USING btree ("user_id") WHERE not "notices"."read";--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_serial_index" ON "orders" USING btree ("buyer_id","serial");--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_state_serial_index" ON "orders" USING btree ("buyer_id","state","serial");--> statement-breakpoint
+CREATE INDEX "orders_seller_id_serial_index" ON "orders" USING btree ("seller_id","serial");--> statement-breakpoint
+CREATE INDEX "orders_seller_id_state_serial_index" ON "orders" USING btree ("seller_id","state","serial");--> statement-breakpoint
+CREATE INDEX "open_refund_requests" ON "orders" USING btree ("seller_id","serial") WHERE "orders"."state" in ('paid', 'shipped', 'completed') and "orders"."refund_request" ->> 'declined' = 'false';--> statement-breakpoint
+CREATE INDEX "order_deadlines" ON "orders" USING btree ("due_at") WHERE "orders"."state" in ('pending', 'paid', 'shipped') and "orders"."processing" is null;--> statement-breakpoint
+CREATE INDEX "order_search" ON "orders" USING gin ("search_words") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "legs_payment_id_index" ON "legs" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "due_legs" ON "legs" USING btree ("next_try_at") WHERE "legs"."state" = 'sending';--> statement-breakpoint
 CREATE INDEX "incoming_legs" ON "legs" USING btree ("to_account_id") WHERE "legs"."state" in ('waiting', 'sending');--> statement-breakpoint
