@@ -1,0 +1,7 @@
+interface AuctionCardProps {
+  auctionId: string;
+}
+
+export function AuctionCard(_props: AuctionCardProps) {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { AuctionCard } from './AuctionCard';

@@ -1,0 +1,3 @@
+export { Photo } from './Photo';
+export { PhotoField } from './PhotoField';
+export { PhotoViewer } from './PhotoViewer';

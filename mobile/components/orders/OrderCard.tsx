@@ -1,0 +1,7 @@
+interface OrderCardProps {
+  orderId: string;
+}
+
+export function OrderCard(_props: OrderCardProps) {
+  return null;
+}

@@ -1,0 +1,7 @@
+interface ShopButtonProps {
+  sellerId: string;
+}
+
+export function ShopButton(_props: ShopButtonProps) {
+  return null;
+}

@@ -1,0 +1,7 @@
+interface PaymentCardProps {
+  paymentId: string;
+}
+
+export function PaymentCard(_props: PaymentCardProps) {
+  return null;
+}

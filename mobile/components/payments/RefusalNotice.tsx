@@ -1,0 +1,7 @@
+interface RefusalNoticeProps {
+  error: unknown;
+}
+
+export function RefusalNotice(_props: RefusalNoticeProps) {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { PaymentCard } from './PaymentCard';
+export { RefusalNotice } from './RefusalNotice';

@@ -1,0 +1,2 @@
+export { PinSheet } from './PinSheet';
+export { ReportSheet } from './ReportSheet';

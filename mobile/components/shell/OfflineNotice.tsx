@@ -1,0 +1,23 @@
+import { OfflineStrip } from '@/components/ui';
+import { useNow, useOnline } from '@/hooks';
+import { useAppSelector } from '@/store/hooks';
+import { selectSavedReply, type QueryIdentity } from '@/store/persistence/saved-replies';
+import { daysUntil, formatDateTime, formatTime } from '@/utils/dates';
+
+interface OfflineNoticeProps {
+  /** The result of the screen's main query, whose age the strip then gives. */
+  query?: QueryIdentity & { fulfilledTimeStamp?: number };
+}
+
+/** Draws nothing while the server can be reached. */
+export function OfflineNotice({ query = {} }: OfflineNoticeProps) {
+  const online = useOnline();
+  const now = useNow();
+  const savedAt = useAppSelector((state) => selectSavedReply(state, query)?.fetchedAt);
+  if (online) return null;
+
+  const fetchedAt = query.fulfilledTimeStamp ?? savedAt;
+  if (!fetchedAt) return <OfflineStrip />;
+  const format = daysUntil(fetchedAt, now) === 0 ? formatTime : formatDateTime;
+  return <OfflineStrip asOf={format(fetchedAt)} />;
+}

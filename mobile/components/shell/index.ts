@@ -1,0 +1,4 @@
+export { OfflineNotice } from './OfflineNotice';
+export { PagedList } from './PagedList';
+export { PersonAvatar } from './PersonAvatar';
+export { TabHeader } from './TabHeader';

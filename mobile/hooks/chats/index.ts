@@ -1,0 +1,1 @@
+export { useOpenDirectChat } from './useOpenDirectChat';

@@ -1,0 +1,3 @@
+export function useOpenDirectChat(): (userId: string) => Promise<void> {
+  return async () => {};
+}

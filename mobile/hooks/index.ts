@@ -1,0 +1,7 @@
+export { useAppNavigation } from './useAppNavigation';
+export { useMe } from './useMe';
+export { useMediaSource } from './useMediaSource';
+export { useNow } from './useNow';
+export { useOnline } from './useOnline';
+export { usePagedItems } from './usePagedItems';
+export { useRefresh } from './useRefresh';

@@ -1,0 +1,37 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { auctionsScreens } from '@/screens/auctions';
+import { chatsScreens } from '@/screens/chats';
+import { circlesScreens } from '@/screens/circles';
+import { marketScreens } from '@/screens/market';
+import { ordersScreens } from '@/screens/orders';
+import { profileScreens } from '@/screens/profile';
+import { roomsScreens } from '@/screens/rooms';
+import { walletScreens } from '@/screens/wallet';
+import { Tabs } from './Tabs';
+import type { Screens, StackParams } from './types';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+
+const screens: Screens<StackParams> = {
+  Tabs,
+  Notices: () => null,
+  ...profileScreens,
+  ...chatsScreens,
+  ...walletScreens,
+  ...ordersScreens,
+  ...marketScreens,
+  ...roomsScreens,
+  ...auctionsScreens,
+  ...circlesScreens,
+};
+
+export function SignedInStack() {
+  return (
+    <Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+      {Object.entries(screens).map(([name, component]) => (
+        <Screen key={name} name={name} component={component as ComponentType} />
+      ))}
+    </Navigator>
+  );
+}

@@ -1,0 +1,1 @@
+export const forgetLink = () => history.replaceState(null, '', '/');

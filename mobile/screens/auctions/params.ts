@@ -1,0 +1,3 @@
+export type AuctionsParams = {
+  Auction: { auctionId: string };
+};

@@ -1,0 +1,3 @@
+export type ChatsParams = {
+  Conversation: { conversationId: string };
+};

@@ -1,0 +1,3 @@
+export type CirclesParams = {
+  CircleDetail: { circleId: string };
+};

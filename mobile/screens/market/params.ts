@@ -1,0 +1,5 @@
+export type MarketParams = {
+  Shop: { shopId: string };
+};
+
+export type MarketTabParams = { segment?: 'shops' | 'buying' | 'selling' | 'myShop' } | undefined;

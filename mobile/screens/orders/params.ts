@@ -1,0 +1,4 @@
+export type OrdersParams = {
+  Order: { orderId: string };
+  Takings: undefined;
+};

@@ -1,0 +1,4 @@
+export type ProfileParams = {
+  Profile: undefined;
+  Verification: undefined;
+};

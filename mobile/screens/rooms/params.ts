@@ -1,0 +1,3 @@
+export type RoomsParams = {
+  Room: { roomId: string };
+};

@@ -1,0 +1,3 @@
+import type { StoreArea } from '../types';
+
+export const marketStore: StoreArea = {};

@@ -1,0 +1,19 @@
+import type { Page } from '@zagaye/contract';
+
+interface Paged<Item> {
+  pages: Page<Item>[];
+}
+
+export const itemsOf = <Item>(list: Paged<Item> | undefined): Item[] =>
+  list?.pages.flatMap((page) => page.items) ?? [];
+
+/** Swaps in a row's new version, inside `updateQueryData`. False if the list does not hold it. */
+export function replaceItem<Item extends { id: string }>(draft: Paged<Item>, item: Item): boolean {
+  for (const { items } of draft.pages) {
+    const index = items.findIndex(({ id }) => id === item.id);
+    if (index === -1) continue;
+    items[index] = item;
+    return true;
+  }
+  return false;
+}

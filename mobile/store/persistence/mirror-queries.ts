@@ -1,0 +1,54 @@
+import type { InfiniteData } from '@reduxjs/toolkit/query/react';
+import { toFailure } from '@/services/api/failure';
+import { api } from '../api';
+import type { AppThunk, Listeners, RootState } from '../types';
+import { replyForgotten, replySaved, savedReplyKey, selectSavedReply } from './saved-replies';
+
+type CacheEntry = NonNullable<RootState['api']['queries'][string]>;
+
+const isPaged = (data: unknown): data is InfiniteData<unknown, unknown> =>
+  'pageParams' in Object(data);
+
+const firstPageOf = (data: unknown) =>
+  isPaged(data) && data.pages.length > 1
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+
+// The base API's types know none of the endpoints that areas inject.
+const setData = ({ endpointName, originalArgs }: CacheEntry, value: unknown) =>
+  api.util.patchQueryData(endpointName as never, originalArgs as never, [
+    { op: 'replace', path: [], value },
+  ]);
+
+const mirror =
+  (endpointName: string, entry: CacheEntry): AppThunk =>
+  (dispatch, getState) => {
+    const key = savedReplyKey(entry);
+    const saved = selectSavedReply(getState(), entry);
+
+    if (toFailure(entry.error).code === 'not_found') {
+      if (saved) dispatch(replyForgotten(key));
+    } else if (entry.data === undefined) {
+      if (saved) dispatch(setData(entry, saved.data));
+    } else {
+      const fetchedAt = entry.fulfilledTimeStamp ?? saved?.fetchedAt;
+      if (!fetchedAt || (entry.data === saved?.data && fetchedAt === saved.fetchedAt)) return;
+      dispatch(
+        replySaved({ key, reply: { endpointName, data: firstPageOf(entry.data), fetchedAt } }),
+      );
+    }
+  };
+
+/** Saves each change to these queries, and fills one that starts empty from its saved reply. */
+export function mirrorQueries({ startListening }: Listeners, endpointNames: string[]) {
+  startListening({
+    predicate: (_, state, before) => state.api.queries !== before.api.queries,
+    effect(_, { dispatch, getState, getOriginalState }) {
+      const before = getOriginalState().api.queries;
+      for (const [cacheKey, entry] of Object.entries(getState().api.queries)) {
+        if (entry === before[cacheKey] || !entry?.endpointName) continue;
+        if (endpointNames.includes(entry.endpointName)) dispatch(mirror(entry.endpointName, entry));
+      }
+    },
+  });
+}
