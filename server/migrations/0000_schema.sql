@@ -141,6 +141,7 @@ CREATE TABLE "circle_rounds" (
 	"released_at" timestamp (3) with time zone,
 	"auto_release_on" date,
 	"remind_on" date,
+	"retry_at" timestamp (3) with time zone,
 	CONSTRAINT "circle_rounds_circle_id_round_pk" PRIMARY KEY("circle_id","round")
 );
 --> statement-breakpoint
@@ -470,6 +471,7 @@ CREATE INDEX "messages_by_ref" ON "messages" USING btree ("ref_id") WHERE "messa
 CREATE INDEX "messages_by_upload" ON "messages" USING btree ("upload_id") WHERE "messages"."upload_id" is not null;--> statement-breakpoint
 CREATE INDEX "circle_payouts_circle_id_round_index" ON "circle_payouts" USING btree ("circle_id","round");--> statement-breakpoint
 CREATE INDEX "rounds_to_release" ON "circle_rounds" USING btree ("auto_release_on") WHERE "circle_rounds"."auto_release_on" is not null;--> statement-breakpoint
+CREATE INDEX "pots_to_retry" ON "circle_rounds" USING btree ("retry_at") WHERE "circle_rounds"."retry_at" is not null;--> statement-breakpoint
 CREATE INDEX "rounds_to_remind" ON "circle_rounds" USING btree ("remind_on") WHERE "circle_rounds"."remind_on" is not null;--> statement-breakpoint
 CREATE INDEX "unpaid_cells" ON "contributions" USING btree ("user_id","circle_id","round") WHERE "contributions"."paid_at" is null;--> statement-breakpoint
 CREATE INDEX "postings_from_account_id_index" ON "postings" USING btree ("from_account_id");--> statement-breakpoint
