@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
-import { naira } from '../rules/naira';
 import { ORDER_RULES, ORDER_STATES } from '../rules/orders';
 import {
   amountBetween,
@@ -18,6 +17,7 @@ import {
   text,
 } from './fields';
 import type { Routes } from './route';
+import { ITEM_RULES, ItemDetails } from './shops';
 
 const OrderLine = z.object({
   itemId: id,
@@ -102,10 +102,10 @@ export const Order = z
   .meta({ id: 'Order' });
 export type Order = z.infer<typeof Order>;
 
-export const agreedPrice = amountBetween('The price', naira(50), naira(5_000_000));
+export const agreedPrice = ItemDetails.shape.priceKobo;
 export const deliveryCharge = amountBetween('The delivery charge', 0, ORDER_RULES.maxDeliveryKobo);
 
-const quantity = 'A quantity is a whole number from 1 to 9,999';
+const quantity = `A quantity is a whole number from 1 to ${ITEM_RULES.maxStock.toLocaleString('en')}`;
 
 const NewOrder = z.object({
   clientId: id.describe('A repeat returns the first order.'),
@@ -115,7 +115,7 @@ const NewOrder = z.object({
     .array(
       z.object({
         itemId: id,
-        qty: z.int(quantity).min(1, quantity).max(9_999, quantity),
+        qty: z.int(quantity).min(1, quantity).max(ITEM_RULES.maxStock, quantity),
         agreedKobo: agreedPrice
           .optional()
           .describe("The seller's price for one, if not as listed."),
