@@ -1,0 +1,3 @@
+import type { SeedPart } from './part';
+
+export const seedAuctions: SeedPart = () => {};
