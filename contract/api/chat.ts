@@ -49,7 +49,7 @@ export type Conversation = z.infer<typeof Conversation>;
 const messageRules = { max: LIMITS.messageCharacters, multiline: true };
 export const messageText = text('A message', messageRules);
 
-const voiceLength = `A voice note can be ${LIMITS.voiceNoteSeconds / 60} minutes at most`;
+export const VOICE_NOTE_TOO_LONG = `A voice note can be ${LIMITS.voiceNoteSeconds / 60} minutes at most`;
 const addressed = { clientId: id, conversationId: id };
 
 /** What a client may send. Cards and system lines come only from the server. */
@@ -67,7 +67,11 @@ export const OutgoingMessage = z.discriminatedUnion(
       ...addressed,
       kind: z.literal('voice'),
       mediaUrl,
-      durationSec: z.int().nonnegative().max(LIMITS.voiceNoteSeconds, voiceLength).nullish(),
+      durationSec: z
+        .int()
+        .nonnegative()
+        .max(LIMITS.voiceNoteSeconds, VOICE_NOTE_TOO_LONG)
+        .nullish(),
     }),
   ],
   'A message can be text, a photo or a voice note',
@@ -91,6 +95,7 @@ export const ContactMatch = z
   .meta({ id: 'ContactMatch' });
 export type ContactMatch = z.infer<typeof ContactMatch>;
 
+const seqInQuery = z.coerce.number<number>().pipe(z.int32().nonnegative());
 const byUser = z.object({ userId: id });
 const contactBatch = `Send ${LIMITS.contactsPerRequest.toLocaleString('en')} numbers at a time at most`;
 
@@ -126,11 +131,9 @@ export const chatRoutes = {
   listMessages: {
     method: 'GET',
     path: '/conversations/:id/messages',
-    summary: "List a chat's messages, or only those after a sequence number",
+    summary: "List a chat's messages, or only those after or before a sequence number",
     params: byId,
-    input: PageQuery.extend({
-      afterSeq: z.coerce.number<number>().pipe(z.int32().nonnegative()).optional(),
-    }),
+    input: PageQuery.extend({ afterSeq: seqInQuery.optional(), beforeSeq: seqInQuery.optional() }),
     reply: pageOf(Message),
   },
   markConversationRead: {

@@ -23,8 +23,15 @@ export const channelsOf = ({ conversationId, firstUserId, secondUserId }: Audien
 export const membershipOf = (userId: string, conversationId: string) =>
   and(eq(members.userId, userId), eq(members.conversationId, conversationId));
 
+/** Refuses unless she is in the chat. */
 export async function requireMember(ctx: Context, userId: string, conversationId: string) {
-  if (!(await ctx.db.$count(members, membershipOf(userId, conversationId)))) throw notFound('chat');
+  const [chat] = await ctx.db
+    .select({ lastSeq: conversations.lastSeq })
+    .from(members)
+    .innerJoin(conversations, eq(conversations.id, members.conversationId))
+    .where(membershipOf(userId, conversationId));
+  if (!chat) throw notFound('chat');
+  return chat;
 }
 
 export async function lockConversation(tx: Tx, conversationId: string) {

@@ -75,7 +75,7 @@ export const messages = pgTable(
     clientId: uuid(),
     kind: text().$type<Message['kind']>().notNull(),
     body: text(),
-    uploadId: uuid().references(() => uploads.id),
+    uploadId: uuid().references(() => uploads.id, { onDelete: 'set null' }),
     durationSec: integer(),
     refId: uuid(),
     sentAt: timeColumn().notNull(),
