@@ -143,7 +143,7 @@ export async function redeemCode<Result>(
 }
 
 export const dropOldCodes: Sweep = {
-  name: 'drop-old-codes',
+  name: 'drop_old_codes',
   schedule: '10 * * * *',
   async run(ctx) {
     const uncounted = lte(codes.sentAt, after(ctx.clock.now(), -HOUR_MS));

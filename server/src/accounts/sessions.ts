@@ -103,7 +103,7 @@ export async function unlockSession(tx: Tx, session: Session): Promise<UserRow> 
 }
 
 export const dropExpiredSessions: Sweep = {
-  name: 'drop-expired-sessions',
+  name: 'drop_expired_sessions',
   schedule: '20 2 * * *',
   async run(ctx) {
     const expired = lt(sessions.lastUsedAt, after(ctx.clock.now(), -IDLE_MS));
