@@ -293,6 +293,7 @@ CREATE TABLE "payments" (
 	"amount_kobo" bigint NOT NULL,
 	"fee_kobo" bigint NOT NULL,
 	"refund_of" uuid,
+	"correction_of" uuid,
 	"provider_ref" text NOT NULL,
 	"recipient" jsonb NOT NULL,
 	"conversation_id" uuid,
@@ -305,7 +306,7 @@ CREATE TABLE "payments" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"settled_at" timestamp (3) with time zone,
 	"reversed_at" timestamp (3) with time zone,
-	CONSTRAINT "payments_scopedKey_unique" UNIQUE("scoped_key"),
+	CONSTRAINT "one_payment_a_key" UNIQUE("scoped_key"),
 	CONSTRAINT "fee_within_amount" CHECK ("payments"."fee_kobo" between 0 and "payments"."amount_kobo")
 );
 --> statement-breakpoint
@@ -325,6 +326,47 @@ CREATE TABLE "socket_io_attachments" (
 	"created_at" timestamp with time zone DEFAULT now(),
 	"payload" "bytea",
 	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"legal_name" text NOT NULL,
+	"person_ref" text NOT NULL,
+	"birth_hash" text NOT NULL,
+	"bvn_hash" text NOT NULL,
+	"bvn_last_four" text NOT NULL,
+	"nin_hash" text,
+	"nin_last_four" text,
+	"released" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "identities_personRef_unique" UNIQUE("person_ref"),
+	CONSTRAINT "identities_bvnHash_unique" UNIQUE("bvn_hash"),
+	CONSTRAINT "identities_ninHash_unique" UNIQUE("nin_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "identity_checks" (
+	"reference" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"number_hash" text NOT NULL,
+	"last_four" text NOT NULL,
+	"birth_hash" text NOT NULL,
+	"person_ref" text,
+	"problem" text,
+	"ask_again_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"serial" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "reports_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"reporter_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"accused_id" uuid NOT NULL,
+	"evidence" text NOT NULL,
+	"reason" text NOT NULL,
+	"details" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reported_once" UNIQUE("reporter_id","subject_id","reason")
 );
 --> statement-breakpoint
 CREATE TABLE "rooms" (
@@ -381,6 +423,12 @@ CREATE TABLE "shops" (
 	"active" boolean DEFAULT true NOT NULL,
 	"completed_orders" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "shops_ownerId_unique" UNIQUE("owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "known_recipients" (
+	"user_id" uuid NOT NULL,
+	"recipient_key" text NOT NULL,
+	CONSTRAINT "known_recipients_user_id_recipient_key_pk" PRIMARY KEY("user_id","recipient_key")
 );
 --> statement-breakpoint
 CREATE TABLE "former_wallet_owners" (
@@ -447,12 +495,18 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_to_user_id_users_id_fk" FOREIGN 
 ALTER TABLE "payments" ADD CONSTRAINT "payments_from_account_id_ledger_accounts_id_fk" FOREIGN KEY ("from_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_refund_of_payments_id_fk" FOREIGN KEY ("refund_of") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_correction_of_payments_id_fk" FOREIGN KEY ("correction_of") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identity_checks" ADD CONSTRAINT "identity_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_accused_id_users_id_fk" FOREIGN KEY ("accused_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_seats" ADD CONSTRAINT "room_seats_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_seats" ADD CONSTRAINT "room_seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_seats" ADD CONSTRAINT "room_seats_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "known_recipients" ADD CONSTRAINT "known_recipients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "former_wallet_owners" ADD CONSTRAINT "former_wallet_owners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "former_wallet_owners" ADD CONSTRAINT "former_wallet_owners_account_id_wallets_account_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."wallets"("account_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_account_id_ledger_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -496,6 +550,9 @@ CREATE INDEX "payments_from_account_id_created_at_index" ON "payments" USING btr
 CREATE INDEX "payments_to_user_id_purpose_settled_at_index" ON "payments" USING btree ("to_user_id","purpose","settled_at");--> statement-breakpoint
 CREATE INDEX "refunds_given" ON "payments" USING btree ("from_user_id","settled_at") WHERE "payments"."refund_of" is not null;--> statement-breakpoint
 CREATE INDEX "payments_refund_of_index" ON "payments" USING btree ("refund_of") WHERE "payments"."refund_of" is not null;--> statement-breakpoint
+CREATE INDEX "payments_correction_of_index" ON "payments" USING btree ("correction_of") WHERE "payments"."correction_of" is not null;--> statement-breakpoint
+CREATE INDEX "identity_checks_user_id_index" ON "identity_checks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "identity_checks_ask_again_at_index" ON "identity_checks" USING btree ("ask_again_at") WHERE "identity_checks"."ask_again_at" is not null;--> statement-breakpoint
 CREATE INDEX "rooms_serial_index" ON "rooms" USING btree ("serial");--> statement-breakpoint
 CREATE INDEX "rooms_category_serial_index" ON "rooms" USING btree ("category","serial");--> statement-breakpoint
 CREATE INDEX "rooms_words_index" ON "rooms" USING gin ("words");--> statement-breakpoint
