@@ -47,7 +47,7 @@ export const postings = pgTable(
   },
   (posting) => [
     unique('posted_once').on(posting.reference, posting.reversal),
-    check('positive_posting', sql`${posting.amountKobo} > 0`),
+    check('no_negative_posting', sql`${posting.amountKobo} >= 0`),
     index().on(posting.fromAccountId),
     index().on(posting.toAccountId),
   ],

@@ -31,7 +31,7 @@ export const payments = pgTable(
     startedBy: text({ enum: ['user', 'server', 'partner'] }).notNull(),
     state: text().$type<Payment['state']>().notNull(),
     /** `<owner>:<key>`, so that a key belongs to its user. */
-    scopedKey: text().notNull().unique(),
+    scopedKey: text().notNull().unique('one_payment_a_key'),
     /** Tells a retry from a key used again with other details. */
     fingerprint: text(),
     /** The thing paid for, where it can have only one live payment. */
@@ -44,6 +44,8 @@ export const payments = pgTable(
     feeKobo: koboColumn().notNull(),
     /** The payment that this one gives back. */
     refundOf: uuid().references((): AnyPgColumn => payments.id),
+    /** The payment that this one takes back, because a reversal had already done its work. */
+    correctionOf: uuid().references((): AnyPgColumn => payments.id),
     providerRef: text().notNull(),
     recipient: jsonb().$type<PaymentRecipient>().notNull(),
     conversationId: uuid(),
@@ -63,9 +65,9 @@ export const payments = pgTable(
       .on(payment.slot)
       .where(sql`${payment.slot} is not null and ${payment.state} in ('processing', 'succeeded')`),
     check('fee_within_amount', sql`${payment.feeKobo} between 0 and ${payment.amountKobo}`),
-    index().on(payment.fromUserId, payment.serial),
-    index().on(payment.toUserId, payment.serial),
-    index().on(payment.fromUserId, payment.createdAt),
+    index().on(payment.fromAccountId, payment.serial),
+    index().on(payment.toAccountId, payment.serial),
+    index().on(payment.fromAccountId, payment.createdAt),
     index().on(payment.toUserId, payment.purpose, payment.settledAt),
     index('refunds_given')
       .on(payment.fromUserId, payment.settledAt)
@@ -73,6 +75,9 @@ export const payments = pgTable(
     index()
       .on(payment.refundOf)
       .where(sql`${payment.refundOf} is not null`),
+    index()
+      .on(payment.correctionOf)
+      .where(sql`${payment.correctionOf} is not null`),
   ],
 );
 export type PaymentRow = typeof payments.$inferSelect;

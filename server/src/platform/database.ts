@@ -1,3 +1,4 @@
+import { type Placeholder, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -6,6 +7,10 @@ import type { Context, Tx } from './context';
 
 const MIGRATION_LOCK = 0x5a616761;
 const UNIQUE_VIOLATION = '23505';
+const DEADLOCK = '40P01';
+
+const databaseErrorIn = (error: unknown) =>
+  error instanceof Error && error.cause instanceof pg.DatabaseError ? error.cause : undefined;
 
 export function createPool(databaseUrl: string, log: Logger, max: number): pg.Pool {
   const pool = new pg.Pool({ connectionString: databaseUrl, max, application_name: 'zagaye' });
@@ -43,10 +48,7 @@ export function databaseOn(connection: pg.Pool | pg.PoolClient): NodePgDatabase 
   return handles.get(connection)!;
 }
 
-/** Runs `work` in a transaction, or in the caller's if one is open. Call nothing outside from it. */
-export async function transaction<T>(ctx: Context | Tx, work: (tx: Tx) => Promise<T>): Promise<T> {
-  if ('inTransaction' in ctx) return work(ctx);
-
+async function runTransaction<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
   const client = await ctx.pool.connect();
   const effects: (() => unknown)[] = [];
   let result: T;
@@ -66,6 +68,19 @@ export async function transaction<T>(ctx: Context | Tx, work: (tx: Tx) => Promis
   client.release();
   for (const effect of effects) ctx.afterCommit(effect);
   return result;
+}
+
+/** Runs `work` in a transaction, or in the caller's if one is open. Call nothing outside from it. */
+export async function transaction<T>(ctx: Context | Tx, work: (tx: Tx) => Promise<T>): Promise<T> {
+  if ('inTransaction' in ctx) return work(ctx);
+  try {
+    return await runTransaction(ctx, work);
+  } catch (error) {
+    // A reversal or a deletion can't always keep to the lock order. The loser goes again.
+    if (databaseErrorIn(error)?.code !== DEADLOCK) throw error;
+    ctx.log.warn({ err: error }, 'a transaction lost a deadlock');
+    return runTransaction(ctx, work);
+  }
 }
 
 type Values = Record<string, unknown>;
@@ -89,10 +104,13 @@ export function statement<Result>(
 
 /** Whether a failed query broke the unique constraint or index of this name. */
 export function violatesUnique(error: unknown, constraint: string): boolean {
-  const cause = error instanceof Error && error.cause;
-  return (
-    cause instanceof pg.DatabaseError &&
-    cause.code === UNIQUE_VIOLATION &&
-    cause.constraint === constraint
-  );
+  const cause = databaseErrorIn(error);
+  return cause?.code === UNIQUE_VIOLATION && cause.constraint === constraint;
 }
+
+/** A placeholder for each of these keys, named after it: the values of a prepared insert. */
+export const placeholders = <Key extends string>(...keys: Key[]) =>
+  Object.fromEntries(keys.map((key) => [key, sql.placeholder(key)])) as Record<
+    Key,
+    Placeholder<Key>
+  >;

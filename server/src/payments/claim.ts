@@ -1,0 +1,62 @@
+import { formatNaira, type PaymentRecipient } from '@zagaye/contract';
+import type { Tx } from '../platform/context';
+import { Refusal } from '../platform/refusal';
+import { lockWallets } from '../wallets/read';
+import { payerObstacle } from './payer';
+import { type AnyPayable, type Asking, readTerms } from './quote';
+import { capOf, refuseIfOverCap } from './receiver';
+import { recordPayment } from './record';
+
+interface Claim extends Asking<PaymentRecipient> {
+  scopedKey: string;
+  fingerprint: string;
+  note?: string;
+}
+
+/** Checks a payment under its locks, reserves all that it needs, and records it. */
+export async function claim(tx: Tx, purpose: AnyPayable, request: Claim) {
+  const { subject, terms, receiver } = await readTerms(tx, purpose, request, true);
+  const { amountKobo, feeKobo, refundOf } = terms;
+  if (request.amountKobo !== undefined && request.amountKobo !== amountKobo) {
+    throw new Refusal(
+      'amount_changed',
+      `The total is now ${formatNaira(amountKobo)}. Nothing was paid.`,
+      { amountKobo },
+    );
+  }
+
+  // Only a cap needs the receiver locked, so buyers don't queue for a big seller's wallet.
+  const capped =
+    receiver.wallet && !refundOf && capOf(receiver.wallet) !== null ? [receiver.wallet.userId] : [];
+  const locked = await lockWallets(tx, [request.payerId, ...capped]);
+  const payer = locked.find((wallet) => wallet.userId === request.payerId)!;
+  const obstacle = await payerObstacle(tx, payer, terms);
+  if (obstacle) throw obstacle;
+
+  const recorded = await recordPayment(tx, purpose, {
+    startedBy: 'user',
+    scopedKey: request.scopedKey,
+    fingerprint: request.fingerprint,
+    slot: terms.slot,
+    fromUserId: payer.userId,
+    fromAccountId: payer.accountId,
+    fromLabel: terms.fromLabel ?? payer.displayName,
+    senderName: payer.legalName,
+    toUserId: receiver.wallet?.userId,
+    toAccountId: receiver.accountId,
+    toLabel: receiver.label,
+    recipientName: receiver.name,
+    amountKobo,
+    feeKobo,
+    refundOf,
+    recipient: request.recipient,
+    conversationId: terms.conversationId,
+    description: terms.description,
+    note: request.note || null,
+  });
+  await purpose.reserve?.(tx, recorded.payment, subject);
+
+  const cappedWallet = locked.find((wallet) => wallet !== payer);
+  if (cappedWallet) await refuseIfOverCap(tx, cappedWallet);
+  return recorded;
+}

@@ -1,0 +1,95 @@
+import { createHash } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
+import { checkPin } from '../accounts/pin';
+import type { Context } from '../platform/context';
+import { statement, transaction, violatesUnique } from '../platform/database';
+import { Refusal } from '../platform/refusal';
+import { wake } from '../platform/sweeps';
+import { claim } from './claim';
+import { SEND_LEGS } from './legs';
+import { requireWallet } from './payer';
+import { announce, scopeKey } from './present';
+import { type AnyPayable, type Asking, resolveRecipient } from './quote';
+import { tellReceiverAndRethrow } from './receiver';
+import { sendLeg } from './send';
+import { settleLeg } from './settle';
+import { type PaymentRow, payments } from './tables';
+
+export const BANK_IS_DOWN =
+  "The bank isn't answering right now. Nothing was taken. Try again soon.";
+
+interface PayRequest extends Asking {
+  pin: string;
+  idempotencyKey: string;
+  note?: string;
+}
+
+const selectByKey = statement((db) =>
+  db
+    .select()
+    .from(payments)
+    .where(eq(payments.scopedKey, sql.placeholder('scopedKey'))),
+);
+
+function identify(
+  purpose: AnyPayable,
+  { payerId, idempotencyKey, recipient, amountKobo, note }: PayRequest,
+) {
+  const details = JSON.stringify([purpose.name, recipient, amountKobo, note || null]);
+  return {
+    scopedKey: scopeKey(payerId, idempotencyKey),
+    fingerprint: createHash('sha256').update(details).digest('base64url'),
+  };
+}
+
+async function findEarlier(ctx: Context, identity: ReturnType<typeof identify>) {
+  const [earlier] = await selectByKey(ctx, identity);
+  if (earlier && earlier.fingerprint !== identity.fingerprint) {
+    throw new Refusal(
+      'key_reused',
+      'This request was already used for another payment. Start again.',
+    );
+  }
+  return earlier;
+}
+
+/**
+ * Carries a user's payment through: check, claim, call the partner, settle. Whatever stops it
+ * after the claim, recovery finishes it from its rows.
+ */
+export async function pay(
+  ctx: Context,
+  purpose: AnyPayable,
+  request: PayRequest,
+): Promise<PaymentRow> {
+  const identity = identify(purpose, request);
+  const earlier = await findEarlier(ctx, identity);
+  if (earlier) return earlier;
+
+  let claimed;
+  try {
+    await requireWallet(ctx, request.payerId);
+    await checkPin(ctx, request.payerId, request.pin, request.idempotencyKey);
+    if (!(await ctx.partner.isAvailable())) throw new Refusal('service_unavailable', BANK_IS_DOWN);
+    const resolved = await resolveRecipient(ctx, purpose, { ...request, ...identity });
+    claimed = await transaction(ctx, (tx) => claim(tx, purpose, resolved));
+  } catch (error) {
+    // A twin request may have claimed the key meanwhile, and caused this very refusal.
+    const twin = await findEarlier(ctx, identity);
+    if (twin) return twin;
+    if (violatesUnique(error, 'one_live_payment'))
+      throw new Refusal('already_paid', 'This has already been paid for.');
+    return tellReceiverAndRethrow(ctx, error);
+  }
+
+  const { payment, main } = claimed;
+  const status = await sendLeg(ctx, main, payment);
+  const settled = await settleLeg(ctx, () => purpose, main.reference, status);
+  if (settled) return settled;
+
+  wake(ctx, SEND_LEGS, main.nextTryAt);
+  // Read again: its webhook may have settled it while the call hung.
+  const latest = (await findEarlier(ctx, identity))!;
+  if (latest.state === 'processing') announce(ctx, latest);
+  return latest;
+}

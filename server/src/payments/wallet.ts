@@ -1,0 +1,23 @@
+import { TIER_LIMITS, type Wallet } from '@zagaye/contract';
+import type { Context } from '../platform/context';
+import { readWallet } from '../wallets/read';
+import { leftTodayKobo } from './payer';
+
+export async function presentWallet(ctx: Context, userId: string): Promise<Wallet> {
+  const wallet = await readWallet(ctx, userId);
+  const tier = wallet?.tier ?? 0;
+  return {
+    userId,
+    status: wallet?.status ?? 'none',
+    providerAccountRef: wallet?.partnerRef ?? null,
+    accountNumber: wallet?.accountNumber ?? null,
+    accountName: wallet?.legalName ?? null,
+    bankName: wallet?.bankName ?? null,
+    balanceKobo: wallet?.balanceKobo ?? 0,
+    heldKobo: wallet?.heldKobo ?? 0,
+    owedKobo: wallet?.receivableKobo ?? 0,
+    tier,
+    limits: { ...TIER_LIMITS[tier], leftTodayKobo: wallet ? await leftTodayKobo(ctx, wallet) : 0 },
+    asOf: ctx.clock.now().toISOString(),
+  };
+}
