@@ -21,9 +21,10 @@ export interface ServerOptions extends Ports {
   log: Logger;
   /** How many proxies stand between a phone and this process. */
   trustedProxies?: number;
+  /** Database connections for requests. Background work has a few more of its own. */
+  connections?: number;
 }
 
-const REQUEST_CONNECTIONS = 10;
 // The job queue and the event relay each keep one connection listening.
 const BACKGROUND_CONNECTIONS = 4;
 
@@ -32,10 +33,11 @@ export async function createServer({
   databaseUrl,
   migrationsFolder,
   trustedProxies = 0,
+  connections = 10,
   ...given
 }: ServerOptions) {
   const { log, clock } = given;
-  const pool = createPool(databaseUrl, log, REQUEST_CONNECTIONS);
+  const pool = createPool(databaseUrl, log, connections);
   const backgroundPool = createPool(databaseUrl, log, BACKGROUND_CONNECTIONS);
   await migrateDatabase(pool, migrationsFolder, () => migrateSweepQueue(backgroundPool, log));
 
@@ -69,8 +71,14 @@ export async function createServer({
 
   return {
     ctx,
-    runDue: sweeper.runDue,
     audit: () => auditAreas(ctx, areas),
+
+    /** Does all that is due now, with whatever follows from it. */
+    async runDue() {
+      await Promise.all(runningEffects);
+      await sweeper.runDue();
+      await Promise.all(runningEffects);
+    },
 
     /** Returns the port, which the system picks if asked for 0. */
     async listen(port: number, host?: string): Promise<number> {
