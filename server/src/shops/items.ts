@@ -1,5 +1,5 @@
 import type { CheckedInput, Item, routes } from '@zagaye/contract';
-import { and, desc, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import { publishPhotos } from '../media/publish';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
@@ -32,12 +32,18 @@ function theOne([item]: Item[]): Item {
   return item;
 }
 
-export const readItem = (ctx: Context, userId: string, itemId: string) =>
+const readItemIf = (ctx: Context, itemId: string, condition: SQL | undefined) =>
   ctx.db
     .select(itemColumns)
     .from(items)
-    .where(and(eq(items.id, itemId), or(onSale, ownedBy(ctx, userId))))
+    .where(and(eq(items.id, itemId), condition))
     .then(theOne);
+
+export const readItem = (ctx: Context, userId: string, itemId: string) =>
+  readItemIf(ctx, itemId, or(onSale, ownedBy(ctx, userId)));
+
+export const readOwnItem = (ctx: Context, ownerId: string, itemId: string) =>
+  readItemIf(ctx, itemId, ownedBy(ctx, ownerId));
 
 export async function listItems(
   ctx: Context,
