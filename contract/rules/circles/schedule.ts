@@ -1,5 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
-import { lightFormat } from 'date-fns/lightFormat';
+import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { addLagosDays } from '../lagos-time';
 
@@ -15,7 +15,7 @@ export interface CircleSchedule {
 export function dueDateOf({ frequency, startDate }: CircleSchedule, round: number): string {
   if (frequency === 'weekly') return addLagosDays(startDate, 7 * (round - 1));
   // The day is read and written in one zone, so it does not matter which.
-  return lightFormat(addMonths(parseISO(startDate), round - 1), 'yyyy-MM-dd');
+  return format(addMonths(parseISO(startDate), round - 1), 'yyyy-MM-dd');
 }
 
 /** The day at whose first moment an unpaid contribution turns late. */
@@ -26,3 +26,6 @@ export const autoReleaseDateOf = (dueDate: string) =>
   addLagosDays(lateDateOf(dueDate), AUTO_RELEASE_DAYS);
 
 export const isLateOn = (dueDate: string, day: string) => day >= lateDateOf(dueDate);
+
+/** 2027-01-04 as 4 Jan. */
+export const formatDueDate = (day: string) => format(parseISO(day), 'd MMM');
