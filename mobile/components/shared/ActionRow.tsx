@@ -84,7 +84,7 @@ const createStyles = ({ colors, spacing, radii, sizes, opacity }: Theme) =>
       alignItems: 'center',
       gap: spacing.md,
       paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.sm,
+      paddingVertical: spacing.md,
     },
     words: { flex: 1 },
     value: { maxWidth: '45%' },

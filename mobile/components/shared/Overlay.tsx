@@ -1,9 +1,9 @@
-import type { PropsWithChildren } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type PropsWithChildren } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { ToastOutlet } from '@/components/ui';
+import { ToastOutlet, useLayer } from '@/components/ui';
 import { useStyles, type Theme } from '@/theme';
 
 interface OverlayProps extends PropsWithChildren {
@@ -19,6 +19,10 @@ interface OverlayProps extends PropsWithChildren {
 export function Overlay({ label, placement, onClose, children }: OverlayProps) {
   const styles = useStyles(createStyles);
   const { top } = useSafeAreaInsets();
+  const { covered } = useLayer();
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
 
   const layer = (
     <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.scrim}>
@@ -30,7 +34,7 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps) {
       />
       <View style={[styles.column, styles[placement], { paddingTop: top }]}>
         {children}
-        <ToastOutlet />
+        {!covered && <ToastOutlet />}
       </View>
     </KeyboardAvoidingView>
   );
@@ -46,6 +50,7 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={() => onClose()}
     >
       {layer}

@@ -1,19 +1,10 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import {
-  Animated,
-  Easing,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, InsideGutter, Text } from '@/components/ui';
 import { useStyles, type Theme } from '@/theme';
 import { Overlay } from './Overlay';
-
-const RISE_MS = 220;
+import { useSheetMotion } from './useSheetMotion';
 
 export interface SheetProps extends PropsWithChildren {
   /** The children are mounted only while this is true. */
@@ -43,18 +34,7 @@ function OpenSheet({
 }: Omit<SheetProps, 'visible'>) {
   const styles = useStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const [translateY] = useState(() => new Animated.Value(height / 2));
-  useEffect(() => {
-    const rise = Animated.timing(translateY, {
-      toValue: 0,
-      duration: RISE_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    rise.start();
-    return () => rise.stop();
-  }, [translateY]);
+  const { translateY, grip } = useSheetMotion(onClose);
 
   return (
     <Overlay label={title} placement="bottom" onClose={onClose}>
@@ -65,7 +45,7 @@ function OpenSheet({
           { paddingBottom: bottom, transform: [{ translateY }] },
         ]}
       >
-        <View>
+        <View {...grip} style={styles.grip}>
           <View style={styles.handle} />
           <View style={styles.head}>
             <View style={styles.titles}>
@@ -110,6 +90,7 @@ const createStyles = ({ colors, spacing, radii, sizes }: Theme) =>
       backgroundColor: colors.page,
     },
     fill: { flex: 1 },
+    grip: { userSelect: 'none' },
     handle: {
       alignSelf: 'center',
       width: sizes.avatar.md,

@@ -3,15 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { avatarColors, useTheme, type Theme } from '@/theme';
 import { Text } from './Text';
 
-const INITIALS_VARIANTS = {
-  xs: 'micro',
-  sm: 'footnote',
-  md: 'headline',
-  lg: 'title',
-  xl: 'largeTitle',
-  xxl: 'display',
-} as const;
-
+const INITIALS_RATIO = 0.37;
 const SQUARE_CORNER_RATIO = 0.28;
 
 interface AvatarProps {
@@ -40,7 +32,9 @@ function colorOf(name: string) {
 
 /** Screen readers skip it, since the name always stands beside it. */
 export function Avatar({ name, size = 'md', square, source }: AvatarProps) {
-  const side = useTheme().sizes.avatar[size];
+  const { sizes, type } = useTheme();
+  const side = sizes.avatar[size];
+  const fontSize = Math.max(type.micro.fontSize, Math.round(side * INITIALS_RATIO));
   const borderRadius = side * (square ? SQUARE_CORNER_RATIO : 0.5);
   return (
     <View
@@ -51,10 +45,10 @@ export function Avatar({ name, size = 'md', square, source }: AvatarProps) {
       ]}
     >
       <Text
-        variant={INITIALS_VARIANTS[size]}
         weight="semibold"
         tone="onFill"
         allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.5 }}
       >
         {initialsOf(name, size === 'xs' ? 1 : 2)}
       </Text>

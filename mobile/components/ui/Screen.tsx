@@ -42,7 +42,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   // A tab bar already stands between its screens and the home bar.
-  const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
 
   const content = <InsideGutter value={padded}>{children}</InsideGutter>;
   const layout = [padded && styles.padded, contentStyle];
@@ -79,7 +80,9 @@ export function Screen({
           >
             {content}
           </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: bottomInset }}>{foot}</KeyboardStickyView>
+          <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
+            {foot}
+          </KeyboardStickyView>
         </>
       ) : (
         <KeyboardAvoidingView

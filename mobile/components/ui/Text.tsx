@@ -23,6 +23,7 @@ export function Text({ variant, tone, weight, align, style, ...rest }: TextProps
   return (
     <InsideText value>
       <NativeText
+        aria-level={rest.role === 'heading' ? 1 : undefined}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[
           (variant || !nested) && type[variant ?? 'body'],

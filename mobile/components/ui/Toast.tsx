@@ -3,7 +3,6 @@ import {
   use,
   useCallback,
   useEffect,
-  useId,
   useMemo,
   useState,
   type PropsWithChildren,
@@ -12,6 +11,8 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles, type Theme } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { useAnyLayerOpen } from './layers';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -35,16 +36,11 @@ type ShowToast = (message: string, options?: ToastOptions) => void;
 
 const ToasterContext = createContext<Record<'show' | 'success' | 'error', ShowToast> | null>(null);
 
-const StageContext = createContext<{
-  toast?: Toast;
-  topOutlet?: string;
-  dismiss: () => void;
-  addOutlet: (id: string) => () => void;
-} | null>(null);
+const StageContext = createContext<{ toast: Toast; dismiss: () => void } | undefined>(undefined);
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<Toast>();
-  const [outlets, setOutlets] = useState<string[]>([]);
+  const covered = useAnyLayerOpen();
 
   const toaster = useMemo(() => {
     const showWith =
@@ -58,10 +54,6 @@ export function ToastProvider({ children }: PropsWithChildren) {
     };
   }, []);
   const dismiss = useCallback(() => setToast(undefined), []);
-  const addOutlet = useCallback((id: string) => {
-    setOutlets((ids) => [...ids, id]);
-    return () => setOutlets((ids) => ids.filter((other) => other !== id));
-  }, []);
 
   useEffect(() => {
     if (!toast) return;
@@ -72,9 +64,9 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   return (
     <ToasterContext value={toaster}>
-      <StageContext value={{ toast, topOutlet: outlets.at(-1), dismiss, addOutlet }}>
+      <StageContext value={toast && { toast, dismiss }}>
         {children}
-        {toast && outlets.length === 0 && <ToastView toast={toast} dismiss={dismiss} />}
+        {!covered && <ToastOutlet />}
       </StageContext>
     </ToasterContext>
   );
@@ -87,21 +79,14 @@ export function useToast() {
   return toaster;
 }
 
-/** A sheet or dialog covers the provider's own toast, so the topmost one draws it instead. */
+/** Draws the toast. A sheet or dialog covers the provider's outlet, so the topmost has its own. */
 export function ToastOutlet() {
-  const id = useId();
-  const stage = use(StageContext);
-  const addOutlet = stage?.addOutlet;
-  useEffect(() => addOutlet?.(id), [addOutlet, id]);
-  if (!stage?.toast || stage.topOutlet !== id) return null;
-  return <ToastView toast={stage.toast} dismiss={stage.dismiss} />;
-}
-
-function ToastView({ toast, dismiss }: { toast: Toast; dismiss: () => void }) {
   const styles = useStyles(createStyles);
   const { top } = useSafeAreaInsets();
-  const { title, message, icon, failed, onPress } = toast;
-  const look = [styles.toast, failed && styles.failed];
+  const stage = use(StageContext);
+  if (!stage) return null;
+
+  const { title, message, icon, failed, onPress } = stage.toast;
   const content = (
     <>
       {icon && <Icon name={icon} tone="onFill" />}
@@ -118,20 +103,25 @@ function ToastView({ toast, dismiss }: { toast: Toast; dismiss: () => void }) {
     </>
   );
   return (
-    <View role="alert" style={[styles.stage, { top }, !onPress && styles.untouchable]}>
+    <View
+      role="alert"
+      style={[styles.toast, { top }, failed && styles.failed, !onPress && styles.untouchable]}
+    >
       {onPress ? (
-        <Touchable
-          style={look}
-          onPress={() => {
-            dismiss();
-            onPress();
-          }}
-        >
-          {content}
-          <Icon name="chevron-forward" size="sm" tone="onFill" />
-        </Touchable>
+        <>
+          <Touchable
+            style={styles.content}
+            onPress={() => {
+              stage.dismiss();
+              onPress();
+            }}
+          >
+            {content}
+          </Touchable>
+          <IconButton icon="close" tone="onFill" label="Dismiss" onPress={stage.dismiss} />
+        </>
       ) : (
-        <View style={look}>{content}</View>
+        <View style={styles.content}>{content}</View>
       )}
     </View>
   );
@@ -139,19 +129,27 @@ function ToastView({ toast, dismiss }: { toast: Toast; dismiss: () => void }) {
 
 const createStyles = ({ colors, spacing, radii, sizes }: Theme) =>
   StyleSheet.create({
-    // Under the header, so that it covers neither Back nor the screen's main button.
-    stage: { position: 'absolute', left: spacing.lg, right: spacing.lg, marginTop: sizes.header },
-    untouchable: { pointerEvents: 'none' },
     toast: {
+      position: 'absolute',
+      left: spacing.lg,
+      right: spacing.lg,
+      // Under the header, so that it covers neither Back nor the screen's main button.
+      marginTop: sizes.header,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
       borderRadius: radii.lg,
       backgroundColor: colors.toast,
       boxShadow: `0 ${spacing.xs}px ${spacing.lg}px ${colors.shadow}`,
     },
     failed: { backgroundColor: colors.dangerFill },
+    untouchable: { pointerEvents: 'none' },
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+    },
     words: { flex: 1 },
   });

@@ -47,6 +47,7 @@ export { QuantityStepper } from './fields/QuantityStepper';
 export { SearchField } from './fields/SearchField';
 export { TextField } from './fields/TextField';
 export { InsideGutter } from './gutter';
+export { useLayer } from './layers';
 export { EmptyState } from './states/EmptyState';
 export { ErrorState } from './states/ErrorState';
 export { LoadingState } from './states/LoadingState';

@@ -29,8 +29,11 @@ export function CodeField({
   const caret = Math.min(value.length, CODE_LENGTH - 1);
 
   function change(text: string) {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
-    if (code === value) return;
+    const digits = text.replace(/\D/g, '');
+    // Digits that do not fit start a new code, as when the right one is pasted after a wrong one.
+    const start = digits.length > CODE_LENGTH && digits.startsWith(value) ? value.length : 0;
+    const code = digits.slice(start, start + CODE_LENGTH);
+    if (digits === value) return;
     onChangeText(code);
     if (code.length === CODE_LENGTH) onComplete?.(code);
   }

@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { clamp } from 'date-fns';
+import { LAGOS_ZONE } from '@zagaye/contract';
+import { clamp, format, parseISO } from 'date-fns';
 import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
@@ -7,7 +8,7 @@ import { useTheme } from '@/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { formatInZone, PICKER_ZONE, toInstant, toValue, type DateInputProps } from './date-values';
+import { toInstant, toValue, toWallClock, type DateInputProps } from './date-values';
 import { Field, useFieldBox } from './Field';
 
 const LAST_INSTANT = new Date('9999-12-31');
@@ -20,7 +21,7 @@ export function DateInput({ mode, value, onChange, min, max, ...field }: DateInp
   const box = useFieldBox({ focused: unfolded, error: field.error });
 
   const limits = {
-    timeZoneName: PICKER_ZONE,
+    timeZoneName: LAGOS_ZONE,
     minimumDate: min ? toInstant(min) : undefined,
     maximumDate: max ? toInstant(max) : undefined,
   };
@@ -30,7 +31,7 @@ export function DateInput({ mode, value, onChange, min, max, ...field }: DateInp
     DateTimePickerAndroid.open({
       mode: 'time',
       value: day,
-      timeZoneName: PICKER_ZONE,
+      timeZoneName: LAGOS_ZONE,
       is24Hour,
       onValueChange: (_, instant) => choose(instant),
     });
@@ -47,6 +48,8 @@ export function DateInput({ mode, value, onChange, min, max, ...field }: DateInp
         ...limits,
         mode: 'date',
         value: start,
+        // A day that can only be past, such as a birthday, is many months of paging away.
+        startOnYearSelection: !value && start < now,
         onValueChange: (_, day) => (mode === 'date' ? choose(day) : askTimeOnAndroid(day)),
       });
       return;
@@ -58,7 +61,7 @@ export function DateInput({ mode, value, onChange, min, max, ...field }: DateInp
 
   const pattern =
     mode === 'date' ? 'EEE d MMM yyyy' : `EEE d MMM, ${is24Hour ? 'HH:mm' : 'h:mm a'}`;
-  const shown = value ? formatInZone(toInstant(value), pattern) : 'Choose a date';
+  const shown = value ? format(parseISO(toWallClock(toInstant(value))), pattern) : 'Choose a date';
   return (
     <Field {...field}>
       <Touchable label={field.label} aria-valuetext={shown} onPress={open} style={box}>

@@ -2,7 +2,7 @@ import { isValid } from 'date-fns';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/theme';
-import { formatInZone, toInstant, toValue, type DateInputProps } from './date-values';
+import { fromWallClock, toInstant, toValue, toWallClock, type DateInputProps } from './date-values';
 import { bareInput, Field, useFieldBox } from './Field';
 
 /** Without a latest day, browsers take years of six digits. */
@@ -23,10 +23,10 @@ export function DateInput({
   const box = useFieldBox({ focused, error: field.error });
 
   const toText = (given: string) =>
-    given && mode === 'datetime' ? formatInZone(toInstant(given), "yyyy-MM-dd'T'HH:mm") : given;
+    given && mode === 'datetime' ? toWallClock(toInstant(given)) : given;
 
   function change(text: string) {
-    const instant = toInstant(text);
+    const instant = fromWallClock(text);
     const next = mode === 'date' ? text : isValid(instant) ? toValue(instant, mode) : '';
     setTyped({ text, value: next });
     onChange(next);

@@ -1,13 +1,7 @@
-import { tz } from '@date-fns/tz';
-import { format, parseISO } from 'date-fns';
+import { after, lagosDay, startOfLagosDay } from '@zagaye/contract';
 import type { FieldProps } from './Field';
 
-/** Dates are picked on Nigeria's clock, wherever the phone believes it is. */
-export const PICKER_ZONE = 'Africa/Lagos';
-
-const inZone = { in: tz(PICKER_ZONE) };
-
-export type DateMode = 'date' | 'datetime';
+type DateMode = 'date' | 'datetime';
 
 export interface DateFieldProps extends FieldProps {
   /** Empty until one is chosen. */
@@ -23,14 +17,22 @@ export interface DateInputProps extends DateFieldProps {
   mode: DateMode;
 }
 
-export function toInstant(text: string): Date {
-  return new Date(parseISO(text, inZone).getTime());
+/** What a clock in Nigeria shows at an instant, as YYYY-MM-DDTHH:mm, whatever the phone's zone. */
+export function toWallClock(instant: Date): string {
+  const day = lagosDay(instant);
+  const sinceMidnight = new Date(instant.getTime() - startOfLagosDay(day).getTime());
+  return day + sinceMidnight.toISOString().slice(10, 16);
 }
 
-export function formatInZone(instant: Date, pattern: string): string {
-  return format(instant, pattern, inZone);
+export function fromWallClock(text: string): Date {
+  const [day = '', time] = text.split('T');
+  return after(startOfLagosDay(day), Date.parse(`1970-01-01T${time}Z`));
+}
+
+export function toInstant(value: string): Date {
+  return value.includes('T') ? new Date(value) : startOfLagosDay(value);
 }
 
 export function toValue(instant: Date, mode: DateMode): string {
-  return mode === 'date' ? formatInZone(instant, 'yyyy-MM-dd') : instant.toISOString();
+  return mode === 'date' ? lagosDay(instant) : instant.toISOString();
 }

@@ -8,6 +8,7 @@ interface QueryStateProps<Data> {
   /** The result of a query hook. */
   query: {
     data?: Data;
+    currentData?: unknown;
     error?: unknown;
     isLoading: boolean;
     isFetching?: boolean;
@@ -20,11 +21,14 @@ interface QueryStateProps<Data> {
 /** Data, however old, wins over a spinner or an error: on a bad network it is all there is. */
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
   const { data, error, isLoading, isFetching } = query;
-  if (data !== undefined) return <>{children(data)}</>;
   const retry = () => void query.refetch();
-  if (error && !isLoading && !isFetching)
+  // After a filter changes, `data` is still the last filter's, and must not pass for this one's.
+  const nothingCached =
+    data === undefined || ('currentData' in query && query.currentData === undefined);
+  if (error && !isLoading && !isFetching && nothingCached) {
     return <ErrorState message={messageOf(error)} onRetry={retry} />;
-  return <Waiting onRetry={retry} />;
+  }
+  return data === undefined ? <Waiting onRetry={retry} /> : <>{children(data)}</>;
 }
 
 function messageOf(error: NonNullable<unknown>): string | undefined {
