@@ -1,3 +1,30 @@
 import type { StoreArea } from '../types';
+import { roomsApi } from './api';
 
-export const roomsStore: StoreArea = {};
+export const {
+  useAllowBackInRoomMutation,
+  useCreateRoomMutation,
+  useGetRoomQuery,
+  useJoinRoomMutation,
+  useListRemovedFromRoomInfiniteQuery,
+  useListRoomMembersInfiniteQuery,
+  useListRoomsInfiniteQuery,
+  useRemoveRoomMemberMutation,
+  useSetRoomRoleMutation,
+  useUpdateRoomMutation,
+} = roomsApi;
+
+const standingChanged = () => roomsApi.util.invalidateTags(['Rooms']);
+
+export const roomsStore: StoreArea = {
+  savedQueries: [roomsApi.endpoints.listRooms, roomsApi.endpoints.getRoom],
+  listen({ onEvent }) {
+    onEvent('payment:update', (payment, { dispatch }) => {
+      if (payment.purpose === 'room_fee') dispatch(standingChanged());
+    });
+    // Whatever someone else does to her place in a room comes with a notice.
+    onEvent('notice:new', (notice, { dispatch }) => {
+      if (notice.link.startsWith('rooms/')) dispatch(standingChanged());
+    });
+  },
+};
