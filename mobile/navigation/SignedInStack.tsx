@@ -4,18 +4,20 @@ import { auctionsScreens } from '@/screens/auctions';
 import { chatsScreens } from '@/screens/chats';
 import { circlesScreens } from '@/screens/circles';
 import { marketScreens } from '@/screens/market';
+import { NoticesScreen } from '@/screens/notices/NoticesScreen';
 import { ordersScreens } from '@/screens/orders';
 import { profileScreens } from '@/screens/profile';
 import { roomsScreens } from '@/screens/rooms';
 import { walletScreens } from '@/screens/wallet';
 import { Tabs } from './Tabs';
 import type { Screens, StackParams } from './types';
+import { useNotifications } from './useNotifications';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
 const screens: Screens<StackParams> = {
   Tabs,
-  Notices: () => null,
+  Notices: NoticesScreen,
   ...profileScreens,
   ...chatsScreens,
   ...walletScreens,
@@ -27,6 +29,7 @@ const screens: Screens<StackParams> = {
 };
 
 export function SignedInStack() {
+  useNotifications();
   return (
     <Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
       {Object.entries(screens).map(([name, component]) => (

@@ -29,15 +29,19 @@ export const linkConfig: NonNullable<LinkingOptions<StackParams>['config']> = {
   },
 };
 
+/**
+ * A screen with no path, such as a payment, keeps the address of the one beneath it. So no link
+ * can open it, and a browser reload comes back to where it was opened from.
+ */
+export function pathOf(state: Parameters<typeof getPathFromState>[0]): string {
+  const routes = state.routes.filter(({ name }) => name in linkConfig.screens).slice(-1);
+  return routes.length > 0 ? getPathFromState({ routes } as typeof state, linkConfig) : '/';
+}
+
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['zagaye://', createURL('/')],
   config: linkConfig,
   // The latest link rather than the launch's, so that one tapped during sign-in opens after it.
   getInitialURL: getLinkingURL,
-  // A screen with no path, such as a payment, keeps the address of the one beneath it. So no link
-  // can open it, and a browser reload comes back to where it was opened from.
-  getPathFromState(state, config) {
-    const routes = state.routes.filter(({ name }) => name in linkConfig.screens).slice(-1);
-    return routes.length > 0 ? getPathFromState({ routes } as typeof state, config) : '/';
-  },
+  getPathFromState: pathOf,
 };

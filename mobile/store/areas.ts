@@ -3,6 +3,7 @@ import { chatsStore } from './chats';
 import { circlesStore } from './circles';
 import { connectionStore } from './connection';
 import { marketStore } from './market';
+import { noticesStore } from './notices';
 import { onboardingStore } from './onboarding';
 import { ordersStore } from './orders';
 import { profileStore } from './profile';
@@ -14,6 +15,7 @@ import { walletStore } from './wallet';
 export const areas: StoreArea[] = [
   sessionStore,
   connectionStore,
+  noticesStore,
   onboardingStore,
   profileStore,
   chatsStore,

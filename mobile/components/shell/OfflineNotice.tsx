@@ -1,4 +1,5 @@
 import { OfflineStrip } from '@/components/ui';
+import { useServices } from '@/context/services';
 import { useNow, useOnline } from '@/hooks';
 import { useAppSelector } from '@/store/hooks';
 import { selectSavedReply, type QueryIdentity } from '@/store/persistence/saved-replies';
@@ -11,6 +12,7 @@ interface OfflineNoticeProps {
 
 /** Draws nothing while the server can be reached. */
 export function OfflineNotice({ query = {} }: OfflineNoticeProps) {
+  const { clock } = useServices();
   const online = useOnline();
   const now = useNow();
   const savedAt = useAppSelector((state) => selectSavedReply(state, query)?.fetchedAt);
@@ -18,6 +20,7 @@ export function OfflineNotice({ query = {} }: OfflineNoticeProps) {
 
   const fetchedAt = query.fulfilledTimeStamp ?? savedAt;
   if (!fetchedAt) return <OfflineStrip />;
-  const format = daysUntil(fetchedAt, now) === 0 ? formatTime : formatDateTime;
-  return <OfflineStrip asOf={format(fetchedAt)} />;
+  const asOf = clock.fromPhoneTime(fetchedAt);
+  const format = daysUntil(asOf, now) === 0 ? formatTime : formatDateTime;
+  return <OfflineStrip asOf={format(asOf)} />;
 }

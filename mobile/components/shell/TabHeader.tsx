@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Header, Touchable } from '@/components/ui';
 import { useAppNavigation, useMe } from '@/hooks';
 import { useStyles, type Theme } from '@/theme';
+import { NoticeBell } from './NoticeBell';
 import { PersonAvatar } from './PersonAvatar';
 
 interface TabHeaderProps {
@@ -28,7 +29,12 @@ export function TabHeader({ title, actions }: TabHeaderProps) {
           <PersonAvatar person={me} size="sm" />
         </Touchable>
       }
-      actions={actions}
+      actions={
+        <>
+          <NoticeBell />
+          {actions}
+        </>
+      }
     />
   );
 }

@@ -6,6 +6,7 @@ export function createServerClock() {
   const listeners = new Set<() => void>();
   return {
     now: () => new Date(Date.now() + offsetMs),
+    fromPhoneTime: (phoneMs: number) => new Date(phoneMs + offsetMs),
 
     /** Takes a reply's Date header, and the phone's time when its request left. */
     adjust(dateHeader: string, sentAt: number) {

@@ -1,0 +1,59 @@
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, renameSync, rmSync, statSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { DAY_MS } from '@zagaye/contract';
+
+/** The port that the export calls. Nothing listens there: the browser maps it to a test's server. */
+export const EXPORTED_API_PORT = 4999;
+
+const ROOT = resolve(__dirname, '../../..');
+const EXPORTS = join(ROOT, '.cache/web');
+const SOURCES = ['contract', 'mobile', 'dev/app', 'dev/app.config.ts', 'package-lock.json'];
+const NOT_SOURCE = /^(\.|node_modules$|dist$)|\.tsbuildinfo$/;
+
+function filesUnder(path: string): string[] {
+  if (!statSync(path).isDirectory()) return [path];
+  const names = readdirSync(path).filter((name) => !NOT_SOURCE.test(name));
+  return names.sort().flatMap((name) => filesUnder(join(path, name)));
+}
+
+function hashOfSources() {
+  const hash = createHash('sha256');
+  for (const file of SOURCES.flatMap((source) => filesUnder(join(ROOT, source)))) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest('hex').slice(0, 16);
+}
+
+function removeOldExports() {
+  for (const folder of readdirSync(EXPORTS).map((name) => join(EXPORTS, name))) {
+    if (statSync(folder).mtimeMs < Date.now() - DAY_MS) rmSync(folder, { recursive: true });
+  }
+}
+
+/** The folder of the dev app's web build, which is made again only when its sources change. */
+export function exportWebApp() {
+  const folder = join(EXPORTS, hashOfSources());
+  if (existsSync(folder)) return folder;
+
+  const draft = `${folder}-${process.pid}`;
+  execFileSync(
+    'npx',
+    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', draft],
+    {
+      cwd: join(ROOT, 'dev'),
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_PUBLIC_API_PORT: String(EXPORTED_API_PORT),
+      },
+      stdio: 'pipe',
+      encoding: 'utf8',
+    },
+  );
+  if (!existsSync(folder)) renameSync(draft, folder);
+  removeOldExports();
+  return folder;
+}
