@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 // A payment waits at most 8 seconds for the partner; orchestrators commonly kill after 30.
 const DEADLINE_MS = 25_000;
 
-/** On SIGTERM, Ctrl-C or a closed terminal, runs `close` once and exits. */
+/** On SIGTERM, Ctrl-C or a closed terminal, runs `close` once and exits. Returns that step. */
 export function closeOnSignal(log: Logger, close: () => Promise<unknown>) {
   let closing = false;
 
@@ -12,7 +12,7 @@ export function closeOnSignal(log: Logger, close: () => Promise<unknown>) {
     process.exit(1);
   }
 
-  function stop(signal: NodeJS.Signals) {
+  function stop(signal?: NodeJS.Signals) {
     // npm passes on a Ctrl-C that the terminal has already sent.
     if (closing) return;
     closing = true;
@@ -22,4 +22,5 @@ export function closeOnSignal(log: Logger, close: () => Promise<unknown>) {
   }
 
   process.on('SIGTERM', stop).on('SIGINT', stop).on('SIGHUP', stop);
+  return stop;
 }

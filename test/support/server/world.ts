@@ -53,7 +53,8 @@ export async function startWorld(options: WorldOptions = {}) {
   const backend = await startBackend({
     databaseUrl: database.url,
     log,
-    bankConnections: 2,
+    connections: 6,
+    bankConnections: 3,
     startAt: WORLD_START,
     ...options,
   }).catch(async (error) => {
