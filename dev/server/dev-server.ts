@@ -20,6 +20,7 @@ export interface DevServerOptions {
   port?: number;
   /** Listens on every interface, so that a phone can reach it. */
   openToNetwork?: boolean;
+  connections?: number;
 }
 
 const DEV_SECRET = 'practice-secret-that-protects-nothing';
@@ -36,6 +37,7 @@ export async function startDevServer(options: DevServerOptions) {
   const server = await createServer({
     databaseUrl,
     migrationsFolder: path.join(__dirname, '../../server/migrations'),
+    connections: options.connections,
     secret: DEV_SECRET,
     log,
     partner: createHttpPartner(bank),
