@@ -14,7 +14,7 @@ export async function openAuctionsOf(ctx: Context, userId: string) {
   );
   return rows.map(({ auction, item }) =>
     auction.sellerId === userId
-      ? `Your auction of ${item.title} is still live.`
-      : `You have the highest bid in the auction of ${item.title}.`,
+      ? `Your auction of ${item.title} is still live. Wait for it to end.`
+      : `You have the highest bid in the auction of ${item.title}. Wait for it to end.`,
   );
 }

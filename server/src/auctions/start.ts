@@ -3,7 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { postCard } from '../chat/cards';
 import type { Context } from '../platform/context';
 import { transaction } from '../platform/database';
-import { notFound, Refusal } from '../platform/refusal';
+import { Refusal } from '../platform/refusal';
 import { wake } from '../platform/sweeps';
 import { isSeated } from '../rooms/seats';
 import { rooms, seats } from '../rooms/tables';
@@ -21,7 +21,10 @@ async function chatsOfRooms(ctx: Context, sellerId: string, roomIds: string[]) {
     .innerJoin(seats, eq(seats.roomId, rooms.id))
     .where(and(inArray(rooms.id, roomIds), eq(seats.userId, sellerId), isSeated))
     .orderBy(rooms.conversationId);
-  if (found.length < new Set(roomIds).size) throw notFound('room among yours');
+  if (found.length < new Set(roomIds).size)
+    throw new Refusal('not_found', 'You can post only in rooms that you are in.', {
+      field: 'roomIds',
+    });
   return found.map((room) => room.conversationId);
 }
 
@@ -31,9 +34,12 @@ export const startAuction = (
   { roomIds, ...terms }: CheckedInput<typeof routes.createAuction>,
 ) =>
   transaction(ctx, async (tx) => {
+    const endsAt = new Date(terms.endsAt);
+    const problem = auctionEndProblem(endsAt, tx.clock.now());
+    if (problem) throw new Refusal('invalid_input', problem, { field: 'endsAt' });
+
     const item = await readOwnItem(tx, sellerId, terms.itemId);
     const conversationIds = await chatsOfRooms(tx, sellerId, roomIds);
-    const endsAt = new Date(terms.endsAt);
     const [started] = await tx.db
       .insert(auctions)
       .values({ ...terms, endsAt, sellerId, shopId: item.shopId, conversationIds })
@@ -45,10 +51,6 @@ export const startAuction = (
         and(eq(auctions.sellerId, sellerId), eq(auctions.clientId, terms.clientId!)),
       );
     }
-
-    // After the look for a repeat, whose end may by now be under an hour away.
-    const problem = auctionEndProblem(endsAt, tx.clock.now());
-    if (problem) throw new Refusal('invalid_input', problem, { field: 'endsAt' });
 
     await takeStock(tx, [{ itemId: item.id, qty: 1 }]);
     for (const conversationId of conversationIds) {

@@ -3,7 +3,10 @@ import { customType } from 'drizzle-orm/pg-core';
 import { foldForSearch } from '../platform/search';
 
 // Only letters and digits, so nothing typed can be read as search syntax.
-const wordsOf = (text: string) => foldForSearch(text).match(/[\p{L}\p{N}]{1,64}/gu) ?? [];
+const wordsOf = (text: string) =>
+  foldForSearch(text)
+    .replace(/['’]/g, '')
+    .match(/[\p{L}\p{N}]{1,64}/gu) ?? [];
 
 /** Holds `searchWords`. With a GIN index, searching a whole table reads only the matches. */
 export const wordsColumn = customType<{ data: string }>({ dataType: () => 'tsvector' });
