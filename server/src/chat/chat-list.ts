@@ -1,5 +1,11 @@
 import { createHash } from 'node:crypto';
-import { type CheckedInput, type Conversation, id, type routes } from '@zagaye/contract';
+import {
+  type CheckedInput,
+  type Conversation,
+  foldForSearch,
+  id,
+  type routes,
+} from '@zagaye/contract';
 import { and, desc, eq, gt, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
@@ -8,7 +14,6 @@ import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { readCursor, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
-import { foldForSearch } from '../platform/search';
 import { directConversationId } from './conversations';
 import { membershipOf } from './membership';
 import { presentMessage } from './present';

@@ -6,12 +6,20 @@ import { type Allowance, spendAllowance } from '../platform/allowance';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 
-// Without it, one account could walk the number range and collect everyone's name.
+// Without these, one account could walk the number range and collect everyone's name.
 const NUMBERS_CHECKED: Allowance = {
   name: 'contacts',
   points: LIMITS.contactsPerDay,
   per: 'day',
-  message: `You can look up ${LIMITS.contactsPerDay.toLocaleString('en')} numbers a day. Try again tomorrow.`,
+  message: `You can check ${LIMITS.contactsPerDay.toLocaleString('en')} contacts a day. Try again tomorrow.`,
+};
+
+// Counted apart, so that typing a number still works after a huge address book.
+const NUMBERS_TYPED: Allowance = {
+  name: 'look-ups',
+  points: 200,
+  per: 'day',
+  message: 'You can look up 200 numbers a day. Try again tomorrow.',
 };
 
 /** An address book also holds landlines, short codes and foreign numbers: those are passed over. */
@@ -36,7 +44,7 @@ export async function matchContacts(
 }
 
 export async function lookUpNumber(ctx: Context, userId: string, phone: string) {
-  await spendAllowance(ctx, NUMBERS_CHECKED, userId);
+  await spendAllowance(ctx, NUMBERS_TYPED, userId);
   const person = await findPersonByPhone(ctx, phone);
   if (!person)
     throw new Refusal('not_found', "That number isn't on Zagaye yet.", { field: 'phone' });

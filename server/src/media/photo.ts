@@ -5,10 +5,7 @@ import { Refusal } from '../platform/refusal';
 const THUMBNAIL_EDGE_PIXELS = 480;
 
 // Only the decoders for what cameras and galleries make ever see a stranger's bytes.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'],
-});
+const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG\r\n|RIFF.{4}WEBP)/s;
 
 const toJpeg = (bytes: Buffer, edge: number, quality: number) =>
   // Many phone cameras write JPEGs that raise harmless warnings.
@@ -20,6 +17,7 @@ const toJpeg = (bytes: Buffer, edge: number, quality: number) =>
 
 /** An upright JPEG with no metadata, and its thumbnail. Undefined if the bytes are no photo. */
 export async function readPhoto(sent: Buffer) {
+  if (!JPEG_PNG_OR_WEBP.test(sent.toString('latin1', 0, 12))) return undefined;
   const header = await sharp(sent, { limitInputPixels: false })
     .metadata()
     .catch(() => undefined);
