@@ -1,3 +1,7 @@
 export type ChatsParams = {
   Conversation: { conversationId: string };
+  NewChat: undefined;
+  NewGroup: undefined;
+  GroupInfo: { conversationId: string };
+  BlockedPeople: undefined;
 };
