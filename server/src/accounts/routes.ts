@@ -5,7 +5,7 @@ import { changePhone, removeEmail, saveEmail, sendCodeToNewAddress } from './add
 import { dropOldCodes } from './codes';
 import { eraseProfile, presentUser, readUser } from './me';
 import { setPin } from './pin';
-import { dropExpiredSessions, endEverySession, signOut } from './sessions';
+import { closeWithSession, dropExpiredSessions, endEverySession, signOut } from './sessions';
 import { sendSignInCode, signIn, unlockWithPin } from './sign-in';
 
 export const accountsArea: Area = {
@@ -39,6 +39,7 @@ export const accountsArea: Area = {
     ),
   ],
   sweeps: [dropOldCodes, dropExpiredSessions],
+  onSocket: closeWithSession,
   async forgetUser(tx, userId) {
     await eraseProfile(tx, userId);
     await endEverySession(tx, userId, 'deletion');

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { after, DAY_MS, SESSION_IDLE_DAYS } from '@zagaye/contract';
+import { after, DAY_MS, type ServerEvents, SESSION_IDLE_DAYS } from '@zagaye/contract';
 import { and, eq, isNull, lt, ne, type SQL, sql } from 'drizzle-orm';
-import type { Authenticate, Caller, Context, Tx } from '../platform/context';
+import type { Authenticate, Caller, Context, Tx, UserSocket } from '../platform/context';
 import { statement } from '../platform/database';
 import { emitTo, sessionChannel } from '../platform/realtime';
 import { Refusal } from '../platform/refusal';
@@ -57,11 +57,20 @@ async function endWhere(ctx: Context, which: SQL | undefined, endedBy: Ending) {
     .set({ endedBy })
     .where(and(which, isNull(sessions.endedBy)))
     .returning({ id: sessions.id });
-  if (ended.length === 0) return;
-
   const channels = ended.map(({ id }) => sessionChannel(id));
   emitTo(ctx, channels, 'session:ended', { message: WHY_ENDED[endedBy] });
-  ctx.afterCommit(() => ctx.io.in(channels).disconnectSockets());
+}
+
+/**
+ * The process that holds a socket closes it once the reason has gone out. A separate order to
+ * disconnect could overtake the reason on its way between processes.
+ */
+export async function closeWithSession(ctx: Context, socket: UserSocket) {
+  socket.onAnyOutgoing((event: keyof ServerEvents) => {
+    if (event === 'session:ended') queueMicrotask(() => socket.disconnect());
+  });
+  // The session may have ended after the handshake, before the socket could hear of it.
+  await authenticate(ctx, socket.handshake.auth.token as string);
 }
 
 type Session = Pick<Caller, 'userId' | 'sessionId'>;
