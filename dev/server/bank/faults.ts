@@ -1,8 +1,12 @@
 import { z } from 'zod';
 
-// `none` lets one call through, so that a fault can be aimed at a later one.
+/** `none` lets one call through, so that a fault can be aimed at a later one. */
+const oneOf = <Name extends string>(names: Name[]) =>
+  z.enum([...names, 'none'], {
+    error: ({ input }) => `${JSON.stringify(input)} is not one of ${names.join(', ')} or none`,
+  });
 
-export const TransferFault = z.enum([
+export const TransferFault = oneOf([
   'decline',
   'drop_request',
   'drop_reply',
@@ -12,10 +16,9 @@ export const TransferFault = z.enum([
   'pending_decline',
   'webhook_first',
   'stall',
-  'none',
 ]);
-export const WebhookFault = z.enum(['lose', 'repeat', 'delay', 'reorder', 'none']);
-export const ServiceFault = z.enum(['pending', 'unavailable', 'none']);
+export const WebhookFault = oneOf(['lose', 'repeat', 'delay', 'reorder']);
+export const ServiceFault = oneOf(['pending', 'unavailable']);
 
 /** What the next calls of each kind meet, one each. */
 export const createFaults = () => ({

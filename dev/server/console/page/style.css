@@ -58,7 +58,7 @@ output {
   width: 100%;
 }
 label {
-  flex: 1 1 100px;
+  flex: 1 1 150px;
 }
 label.wide {
   flex-basis: 70%;
@@ -91,6 +91,7 @@ button:disabled {
 output {
   font-weight: 600;
   white-space: pre-wrap;
+  overflow-wrap: anywhere;
   color: light-dark(#11693a, #74d99c);
 }
 output.failed {
@@ -116,6 +117,7 @@ table {
   white-space: nowrap;
 }
 li,
+th,
 td {
   padding: 6px 8px 6px 0;
   border-top: 1px solid var(--line);
