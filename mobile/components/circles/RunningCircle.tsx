@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Screen } from '@/components/ui';
+import { useStyles, type Theme } from '@/theme';
+import type { CircleView } from '@/utils/circles/view';
+import { CircleGrid } from './grid/CircleGrid';
+import { Legend } from './grid/Legend';
+import { PayContribution } from './PayContribution';
+import type { OpenSheet } from './sheets/subject';
+import { TurnCard } from './TurnCard';
+
+interface RunningCircleProps {
+  view: CircleView;
+  header: ReactNode;
+  onOpen: OpenSheet;
+}
+
+/** Circle Detail for a circle that has started: all of it is in sight without scrolling. */
+export function RunningCircle({ view, header, onOpen }: RunningCircleProps) {
+  const styles = useStyles(createStyles);
+  const cancelled = view.circle.state === 'cancelled';
+  const delayed = view.circle.rounds.find((round) => round.payout === 'delayed');
+  return (
+    <Screen header={header} footer={!cancelled && <PayContribution view={view} />}>
+      <View style={styles.top}>
+        <TurnCard view={view} onOpen={onOpen} />
+        {delayed && (
+          <Banner
+            tone="due"
+            message={`The bank refused round ${delayed.round}'s ${cancelled ? 'refund' : 'payout'}. The money is still in the pot, and we keep trying.`}
+          />
+        )}
+      </View>
+      <CircleGrid view={view} onOpen={onOpen} />
+      <Legend cancelled={cancelled} />
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    top: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  });

@@ -1,0 +1,137 @@
+import { CIRCLE_LIMITS, potKoboOf } from '@zagaye/contract';
+import { useState, type ReactNode } from 'react';
+import { PersonAvatar } from '@/components/shell';
+import {
+  Banner,
+  Button,
+  Card,
+  ListRow,
+  Pill,
+  Screen,
+  SectionLabel,
+  Stack,
+  Text,
+} from '@/components/ui';
+import { useAppNavigation } from '@/hooks';
+import { useShareCircle } from '@/hooks/circles';
+import { roundAt, type CircleView } from '@/utils/circles/view';
+import { counted, dateWords, dueWords } from '@/utils/circles/words';
+import { Progress } from '../Progress';
+import { CapWarning } from './CapWarning';
+import { CircleRules } from './CircleRules';
+import { InvitationAnswer } from './InvitationAnswer';
+import { TermsCard } from './TermsCard';
+
+/** What only the organiser can mend, if anything. */
+function obstacleOf({ circle, today }: CircleView) {
+  if (circle.memberCount < CIRCLE_LIMITS.minMembers)
+    return { title: 'Nobody else is in', mend: 'Add members' };
+  if (circle.startDate < today)
+    return { title: 'Waiting for a new start date', mend: 'Pick a new start date' };
+  return undefined;
+}
+
+function TurnOrder({ view }: { view: CircleView }) {
+  const { circle, me, today } = view;
+  return (
+    <Stack>
+      <SectionLabel label="Turn order" />
+      {circle.members.map((member) => (
+        <ListRow
+          key={member.userId}
+          title={member === me ? 'You' : member.displayName}
+          subtitle={`Turn ${member.position} · ${dateWords(roundAt(view, member.position).dueDate, today)}`}
+          leading={<PersonAvatar person={member} />}
+          trailing={
+            member.userId === circle.organiserId ? (
+              <Pill tone="accent" label="Organiser" />
+            ) : (
+              <Pill
+                tone={member.accepted ? 'paid' : 'neutral'}
+                label={member.accepted ? 'Accepted' : 'Invited'}
+              />
+            )
+          }
+        />
+      ))}
+    </Stack>
+  );
+}
+
+interface FormingCircleProps {
+  view: CircleView;
+  header: ReactNode;
+}
+
+/** The invitation with its terms, and after accepting, who is still to answer. */
+export function FormingCircle({ view, header }: FormingCircleProps) {
+  const { circle, me, today } = view;
+  const navigation = useAppNavigation();
+  const { shareInvitation } = useShareCircle(view);
+  const [firstSeenVersion] = useState(circle.termsVersion);
+  const terms = (
+    <>
+      <TermsCard view={view} />
+      <CapWarning potKobo={potKoboOf(circle)} />
+      <CircleRules />
+    </>
+  );
+
+  if (!me.accepted) {
+    return (
+      <Screen scroll header={header} footer={<InvitationAnswer view={view} />}>
+        {circle.termsVersion !== firstSeenVersion && (
+          <Banner message="The terms have changed. Read them again before you accept." />
+        )}
+        {terms}
+        <TurnOrder view={view} />
+      </Screen>
+    );
+  }
+
+  const obstacle = obstacleOf(view);
+  const acceptedCount = circle.members.filter((member) => member.accepted).length;
+  const edit = () => navigation.navigate('CircleEditor', { circle });
+  const footer = obstacle ? (
+    circle.organiserId === me.userId && <Button label={obstacle.mend} onPress={edit} />
+  ) : (
+    <Button
+      variant="tinted"
+      icon="link-outline"
+      label="Share invitation link"
+      onPress={shareInvitation}
+    />
+  );
+
+  return (
+    <Screen key="accepted" scroll header={header} footer={footer}>
+      <Card>
+        <Stack>
+          <Text variant="overline" tone="secondary">
+            Forming
+          </Text>
+          <Text variant="title">
+            {obstacle?.title ??
+              `Waiting for ${counted(circle.memberCount - acceptedCount, 'member')}`}
+          </Text>
+        </Stack>
+        <Progress
+          value={acceptedCount}
+          total={circle.memberCount}
+          verb="accepted"
+          aside={
+            circle.startDate < today
+              ? 'The start date has passed'
+              : `Starts ${dueWords(circle.startDate, today)}`
+          }
+        />
+      </Card>
+      <TurnOrder view={view} />
+      <SectionLabel
+        label="Terms"
+        action={circle.organiserId === me.userId ? { label: 'Edit', onPress: edit } : undefined}
+      />
+      {terms}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { RefusalNotice } from '@/components/payments';
+import { Button, Row, Stack } from '@/components/ui';
+import { useAppNavigation, useMe } from '@/hooks';
+import { useLeaveCircle } from '@/hooks/circles';
+import { useAcceptCircleMutation } from '@/store/circles';
+import type { CircleView } from '@/utils/circles/view';
+
+export function InvitationAnswer({ view: { circle } }: { view: CircleView }) {
+  const navigation = useAppNavigation();
+  const verified = useMe().tier > 0;
+  const [accept, { error, isLoading }] = useAcceptCircleMutation();
+  const { leave, leaving } = useLeaveCircle(circle, false);
+  const decline = () =>
+    leave().then((left) => left && navigation.popTo('Tabs', { screen: 'Circles' }));
+
+  return (
+    <>
+      {error && <RefusalNotice error={error} />}
+      <Row>
+        <Button variant="secondary" label="Decline" busy={leaving} onPress={decline} />
+        <Stack fill>
+          {verified ? (
+            <Button
+              label="Accept and join"
+              busy={isLoading}
+              onPress={() => accept({ id: circle.id, termsVersion: circle.termsVersion })}
+            />
+          ) : (
+            <Button label="Verify to join" onPress={() => navigation.navigate('Verification')} />
+          )}
+        </Stack>
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,181 @@
+import { cellLook, unpaidLook } from '@zagaye/contract';
+import { memo, useMemo, useState } from 'react';
+import {
+  Animated,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
+import { Text } from '@/components/ui';
+import { useStyles, type Theme } from '@/theme';
+import { nameAt, type CircleView } from '@/utils/circles/view';
+import type { OpenSheet } from '../sheets/subject';
+import { GridRow } from './GridRow';
+import { MAX_GRID_SCALE, useGridMetrics } from './metrics';
+import { NameCell } from './NameCell';
+import { RoundHeader } from './RoundHeader';
+import { useAxis } from './useAxis';
+
+/** Slides the round headers with the cells. On a phone this never waits for JavaScript. */
+function useHeaderSlide(onMove: (offset: number) => void) {
+  const [offset] = useState(() => new Animated.Value(0));
+  return useMemo(
+    () => ({
+      slide: { transform: [{ translateX: Animated.multiply(offset, -1) }] },
+      onScroll: Animated.event<NativeScrollEvent>(
+        [{ nativeEvent: { contentOffset: { x: offset } } }],
+        {
+          useNativeDriver: Platform.OS !== 'web',
+          listener: ({ nativeEvent }) => onMove(nativeEvent.contentOffset.x),
+        },
+      ),
+    }),
+    [offset, onMove],
+  );
+}
+
+interface CircleGridProps {
+  view: CircleView;
+  /** Called for a tap on a cell, a round or a name. */
+  onOpen: OpenSheet;
+}
+
+/** Members by round. Only the rows and columns in sight are drawn, whatever the circle's size. */
+export const CircleGrid = memo(function CircleGrid({ view, onOpen }: CircleGridProps) {
+  const styles = useStyles(createStyles);
+  const { circle, me, today } = view;
+  const count = circle.memberCount;
+  const { metrics, onLayout } = useGridMetrics(count);
+  const { rowHeight, columnWidth, namesWidth } = metrics;
+  const [sideways, columns] = useAxis({
+    axis: 'x',
+    count,
+    step: columnWidth,
+    viewport: metrics.viewWidth,
+    reveal: circle.currentRound + 1,
+  });
+  const [upDown, rows] = useAxis({
+    axis: 'y',
+    count,
+    step: rowHeight,
+    viewport: metrics.viewHeight,
+    reveal: me.position + 0.5,
+  });
+  const { slide, onScroll } = useHeaderSlide(columns.follow);
+
+  const members = circle.members.slice(rows.from, rows.to);
+  const rounds = circle.rounds
+    .slice(columns.from, columns.to)
+    .map((round) => ({ round, unpaid: unpaidLook(circle, round, today) }));
+  const current = circle.state === 'running' ? circle.currentRound : null;
+  const width = count * columnWidth;
+
+  return (
+    <View role="group" aria-label="Who has paid" onLayout={onLayout} style={styles.grid}>
+      <View style={[styles.head, { height: metrics.headerHeight }]}>
+        <View style={[styles.names, styles.corner, { width: namesWidth }]}>
+          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_GRID_SCALE}>
+            Turn order
+          </Text>
+        </View>
+        <View style={styles.headers}>
+          <Animated.View style={[styles.fill, slide, { width }]}>
+            {rounds.map(({ round: { round, dueDate, payout } }) => (
+              <RoundHeader
+                key={round}
+                round={round}
+                dueDate={dueDate}
+                current={round === current}
+                delayed={payout === 'delayed'}
+                width={columnWidth}
+                onOpen={onOpen}
+              />
+            ))}
+          </Animated.View>
+        </View>
+      </View>
+
+      <ScrollView
+        ref={upDown}
+        testID="grid-rows"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => rows.follow(nativeEvent.contentOffset.y)}
+        contentContainerStyle={[styles.body, { height: count * rowHeight }]}
+      >
+        <View style={[styles.names, { width: namesWidth }]}>
+          {members.map((member) => (
+            <NameCell
+              key={member.position}
+              member={member}
+              name={nameAt(view, member.position)}
+              mine={member === me}
+              height={rowHeight}
+              onOpen={onOpen}
+            />
+          ))}
+        </View>
+        <Animated.ScrollView
+          ref={sideways}
+          testID="grid-columns"
+          horizontal
+          bounces={false}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={1}
+          onScroll={onScroll}
+          style={styles.fill}
+          contentContainerStyle={{ width }}
+        >
+          {current !== null && (
+            <View
+              style={[
+                styles.currentRound,
+                { left: (current - 1) * columnWidth, width: columnWidth },
+              ]}
+            />
+          )}
+          {members.map(({ position }) => (
+            <GridRow
+              key={position}
+              position={position}
+              name={nameAt(view, position)}
+              firstRound={columns.from + 1}
+              looks={rounds.map(({ round, unpaid }) => cellLook(round, position, unpaid)).join()}
+              rowHeight={rowHeight}
+              columnWidth={columnWidth}
+              onOpen={onOpen}
+            />
+          ))}
+        </Animated.ScrollView>
+        <View style={[styles.myRow, { top: (me.position - 1) * rowHeight, height: rowHeight }]} />
+      </ScrollView>
+    </View>
+  );
+});
+
+const createStyles = ({ colors, spacing, sizes }: Theme) =>
+  StyleSheet.create({
+    grid: {
+      flex: 1,
+      backgroundColor: colors.card,
+      borderTopWidth: sizes.border,
+      borderBottomWidth: sizes.border,
+      borderColor: colors.line,
+    },
+    fill: { flex: 1 },
+    head: { flexDirection: 'row', borderBottomWidth: sizes.border, borderColor: colors.line },
+    corner: { justifyContent: 'center', paddingLeft: spacing.lg },
+    headers: { flex: 1, overflow: 'hidden' },
+    body: { flexDirection: 'row' },
+    names: { borderRightWidth: sizes.border, borderColor: colors.line },
+    currentRound: { position: 'absolute', height: '100%', backgroundColor: colors.accentTint },
+    myRow: {
+      position: 'absolute',
+      width: '100%',
+      borderTopWidth: sizes.border,
+      borderBottomWidth: sizes.border,
+      borderColor: colors.accent,
+      pointerEvents: 'none',
+    },
+  });

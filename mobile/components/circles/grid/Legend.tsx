@@ -1,0 +1,44 @@
+import type { CellLook } from '@zagaye/contract';
+import { StyleSheet, View } from 'react-native';
+import { Row, Text } from '@/components/ui';
+import { useStyles, type Theme } from '@/theme';
+import { LOOK_WORDS } from '@/utils/circles/words';
+import { CellTile, CollectorStar } from './CellTile';
+
+interface LegendProps {
+  /** A cancelled circle's grid has other looks to explain. */
+  cancelled: boolean;
+}
+
+/** Screen readers skip it, since each cell says its own state. */
+export function Legend({ cancelled }: LegendProps) {
+  const styles = useStyles(createStyles);
+  const looks: CellLook[] = cancelled ? ['paid', 'refunded'] : ['paid', 'paid_late', 'due', 'late'];
+  const entries = [
+    ...looks.map((look) => ({ words: LOOK_WORDS[look], symbol: <CellTile small look={look} /> })),
+    { words: 'Collects', symbol: <CollectorStar /> },
+  ];
+  return (
+    <View aria-hidden style={styles.legend}>
+      {entries.map(({ words, symbol }) => (
+        <Row key={words} gap="xs">
+          {symbol}
+          <Text variant="caption" tone="secondary">
+            {words}
+          </Text>
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    legend: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-evenly',
+      columnGap: spacing.xs,
+      paddingTop: spacing.sm,
+    },
+  });

@@ -1,0 +1,2 @@
+export { useCancelCircle, useLeaveCircle, useShareCircle } from './useCircleActions';
+export { useToday } from './useToday';

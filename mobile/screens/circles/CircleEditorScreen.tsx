@@ -1,0 +1,118 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { CIRCLE_LIMITS, day, dueDateOf, parseNaira } from '@zagaye/contract';
+import { useEffect } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { PayoutOrder, PotPreview, useCircleForm } from '@/components/circles';
+import { RefusalNotice } from '@/components/payments';
+import { useConfirm } from '@/components/shared';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  FormAmountField,
+  FormChoiceGroup,
+  FormDateField,
+  FormTextField,
+  Header,
+  Screen,
+} from '@/components/ui';
+import { useMe } from '@/hooks';
+import { useToday } from '@/hooks/circles';
+import type { ScreenProps } from '@/navigation/types';
+import { dateWords } from '@/utils/circles/words';
+
+const FREQUENCIES = [
+  { value: 'weekly', label: 'Weekly' },
+  { value: 'monthly', label: 'Monthly' },
+];
+
+export function CircleEditorScreen({ route, navigation }: ScreenProps<'CircleEditor'>) {
+  const circle = route.params?.circle;
+  const verified = useMe().tier > 0;
+  const today = useToday();
+  const confirm = useConfirm();
+  const { form, submit, saved, refusal } = useCircleForm(circle, today);
+  const { control, formState } = form;
+  const members = useController({ control, name: 'members' });
+  const [amount, frequency, startDate] = useWatch({
+    control,
+    name: ['amountKobo', 'frequency', 'startDate'],
+  });
+
+  usePreventRemove(formState.isDirty && !saved, async ({ data }) => {
+    const question = {
+      title: 'Discard your changes?',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      destructive: true,
+    };
+    if (await confirm(question)) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (saved) navigation.popTo('CircleDetail', { circleId: saved.id });
+  }, [navigation, saved]);
+
+  const header = <Header title={circle ? 'Edit circle' : 'New circle'} />;
+  if (!verified) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="shield-checkmark-outline"
+          title="Verify to start a circle"
+          message="Every member pays and collects through an account in their own name."
+          action={{ label: 'Verify', onPress: () => navigation.navigate('Verification') }}
+        />
+      </Screen>
+    );
+  }
+
+  const amountKobo = parseNaira(amount).kobo;
+  const memberCount = members.field.value.length;
+  const schedule = day.safeParse(startDate).success && { frequency, startDate };
+
+  return (
+    <Screen
+      scroll
+      header={header}
+      footer={
+        <>
+          {refusal && <RefusalNotice error={refusal} />}
+          <Button
+            label={circle ? 'Save changes' : 'Send invitations'}
+            busy={formState.isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {circle && (
+        <Banner message="Everyone must accept again, unless you only rename it, remove a member or start later." />
+      )}
+      <FormTextField control={control} name="name" label="Circle name" autoCapitalize="words" />
+      <FormAmountField
+        control={control}
+        name="amountKobo"
+        label="Contribution"
+        hint="What each member pays every round"
+      />
+      <FormChoiceGroup control={control} name="frequency" label="Frequency" options={FREQUENCIES} />
+      <FormDateField
+        control={control}
+        name="startDate"
+        label="Start date"
+        min={today}
+        hint="Round 1 is due then. Everyone must accept first."
+      />
+      <PayoutOrder
+        members={members.field.value}
+        onChange={members.field.onChange}
+        error={members.fieldState.error?.message}
+        dateOf={(turn) => (schedule ? dateWords(dueDateOf(schedule, turn), today) : 'no date')}
+      />
+      {schedule && amountKobo !== undefined && memberCount >= CIRCLE_LIMITS.minMembers && (
+        <PotPreview terms={{ ...schedule, amountKobo, memberCount }} today={today} />
+      )}
+    </Screen>
+  );
+}

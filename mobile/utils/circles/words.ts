@@ -1,0 +1,49 @@
+import { formatDueDate, formatNaira, type CellLook, type Circle } from '@zagaye/contract';
+import { daysUntil, formatDay, formatTime } from '../dates';
+
+export const LOOK_WORDS: Record<CellLook, string> = {
+  paid: 'Paid',
+  paid_late: 'Paid late',
+  due: 'Due',
+  late: 'Late',
+  processing: 'Processing',
+  refunded: 'Refunded',
+  upcoming: 'Not due',
+};
+
+export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+const daysFrom = (today: string, day: string) => daysUntil(day, new Date(today));
+
+const DAYS_WITHOUT_A_YEAR = 300;
+
+/** "11 Jan", with its year only where it is too far off to be clear without. */
+export const dateWords = (day: string, today: string) =>
+  Math.abs(daysFrom(today, day)) > DAYS_WITHOUT_A_YEAR ? formatDay(day) : formatDueDate(day);
+
+export const weekdayWords = (day: string) => formatDay(day, 'EEE d MMM');
+
+const NEAR_DAYS: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/** What follows "due": "today", "tomorrow", "11 Jan". */
+export const dueWords = (dueDate: string, today: string) =>
+  NEAR_DAYS[daysFrom(today, dueDate)] ?? dateWords(dueDate, today);
+
+export const latenessWords = (dueDate: string, today: string) =>
+  `${counted(-daysFrom(today, dueDate), 'day')} late`;
+
+type Terms = Pick<Circle, 'amountKobo' | 'frequency' | 'memberCount' | 'startDate'>;
+
+/** "monthly for 6 months from 31 Jan". */
+export const scheduleWords = ({ frequency, memberCount, startDate }: Terms, today: string) =>
+  `${frequency} for ${counted(memberCount, frequency === 'weekly' ? 'week' : 'month')} from ${dateWords(startDate, today)}`;
+
+export const circleWords = ({ amountKobo, frequency, memberCount }: Terms) =>
+  `${formatNaira(amountKobo)} ${frequency} · ${counted(memberCount, 'member')}`;
+
+export const referenceWords = (reference: string) =>
+  reference.toUpperCase().replace(/.{4}(?=.)/g, '$&-');
+
+/** "27 Dec, 18:02". */
+export const momentWords = (instant: string) =>
+  `${formatDay(instant, 'd MMM')}, ${formatTime(instant)}`;
