@@ -107,3 +107,8 @@ export const linesTotalKobo = (lines: { qty: number; priceKobo: number }[]) =>
   lines.reduce((total, line) => total + line.qty * line.priceKobo, 0);
 
 export const orderName = ({ number }: { number: number }) => `Order #${number}`;
+
+export function describeCompletedOrders(count: number) {
+  if (count === 0) return 'No orders completed yet';
+  return `${count.toLocaleString('en')} ${count === 1 ? 'order' : 'orders'} completed`;
+}

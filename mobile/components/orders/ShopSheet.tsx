@@ -1,10 +1,119 @@
+import {
+  describeCompletedOrders,
+  formatNaira,
+  type DeliveryAddress,
+  type Order,
+} from '@zagaye/contract';
+import { useState } from 'react';
+import { Sheet } from '@/components/shared';
+import {
+  Banner,
+  Button,
+  DetailRow,
+  Icon,
+  Row,
+  SegmentedControl,
+  Stack,
+  Text,
+  TextLink,
+} from '@/components/ui';
+import { useBasket, usePlaceOrder } from '@/hooks/orders';
+import { useAppSelector } from '@/store/hooks';
+import { useGetShopQuery } from '@/store/market';
+import { selectLastAddress } from '@/store/orders/last-address';
+import { errorText } from '@/utils/errors';
+import { Catalogue } from './catalogue/Catalogue';
+import { AddressSheet } from './sheets/AddressSheet';
+import { countItems } from './wording';
+
+const FULFILMENTS = [
+  { value: 'pickup', label: 'Pickup' },
+  { value: 'delivery', label: 'Delivery' },
+] as const;
+
 interface ShopSheetProps {
   shopId: string;
   visible: boolean;
   onClose: () => void;
+  /** The basket starts with one of this. */
   firstItemId?: string;
 }
 
-export function ShopSheet(_props: ShopSheetProps) {
-  return null;
+/** A shop's catalogue. Placing the order leads to its card in the chat with the seller. */
+export function ShopSheet(props: ShopSheetProps) {
+  return <Checkout key={`${props.shopId}:${props.firstItemId}`} {...props} />;
+}
+
+function Checkout({ shopId, visible, onClose, firstItemId }: ShopSheetProps) {
+  const { data: shop } = useGetShopQuery({ id: shopId }, { skip: !visible });
+  const basket = useBasket(shopId, visible, firstItemId);
+  const lastAddress = useAppSelector(selectLastAddress);
+  const [deliverTo, setDeliverTo] = useState<DeliveryAddress | null>(null);
+  const [editingAddress, setEditingAddress] = useState(false);
+  const { place, busy, error } = usePlaceOrder(() => {
+    basket.reset();
+    onClose();
+  });
+  const lines = basket.lines.map(({ id, qty }) => ({ itemId: id, qty }));
+
+  function choose(fulfilment: Order['fulfilment']) {
+    setDeliverTo(fulfilment === 'pickup' ? null : lastAddress);
+    setEditingAddress(fulfilment === 'delivery' && !lastAddress);
+  }
+
+  const failure = error ? <Banner tone="late" message={errorText(error)} /> : null;
+  const checkout = (
+    <>
+      <SegmentedControl<Order['fulfilment']>
+        label="Pickup or delivery"
+        options={FULFILMENTS}
+        value={deliverTo ? 'delivery' : 'pickup'}
+        onChange={choose}
+      />
+      {deliverTo && (
+        <Row>
+          <Icon name="location-outline" tone="secondary" />
+          <Stack fill>
+            <Text variant="subhead" numberOfLines={1}>
+              {deliverTo.address}
+            </Text>
+            <Text variant="caption" tone="secondary">
+              The seller adds the delivery charge
+            </Text>
+          </Stack>
+          <TextLink label="Change" onPress={() => setEditingAddress(true)} />
+        </Row>
+      )}
+      <DetailRow strong label={countItems(lines)} value={formatNaira(basket.totalKobo)} />
+      {failure}
+      <Button label="Place order" busy={busy} onPress={() => place({ shopId, lines, deliverTo })} />
+    </>
+  );
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      scroll={false}
+      title={shop?.name ?? 'Shop'}
+      subtitle={shop && describeCompletedOrders(shop.completedOrders)}
+      footer={lines.length > 0 ? checkout : failure}
+    >
+      <Catalogue
+        shopId={shopId}
+        basket={basket}
+        firstItemId={firstItemId}
+        emptyMessage="Ask the seller what is for sale."
+      />
+      {editingAddress && (
+        <AddressSheet
+          onSave={(address) => {
+            setDeliverTo(address);
+            setEditingAddress(false);
+          }}
+          onClose={() => setEditingAddress(false)}
+        />
+      )}
+    </Sheet>
+  );
 }

@@ -4,3 +4,7 @@ export { OrderCard } from './OrderCard';
 export { SellingPane } from './SellingPane';
 export { ShopButton } from './ShopButton';
 export { ShopSheet } from './ShopSheet';
+export { NextActionButton } from './detail/NextActionButton';
+export { OrderDetails } from './detail/OrderDetails';
+export { useOrderControls } from './useOrderControls';
+export { otherSideOf } from './wording';

@@ -1,7 +1,9 @@
 import type { Screens } from '@/navigation/types';
+import { OrderScreen } from './OrderScreen';
 import type { OrdersParams } from './params';
+import { TakingsScreen } from './TakingsScreen';
 
 export const ordersScreens: Screens<OrdersParams> = {
-  Order: () => null,
-  Takings: () => null,
+  Order: OrderScreen,
+  Takings: TakingsScreen,
 };

@@ -1,4 +1,4 @@
-import { after, ORDER_RULES, orderName } from '@zagaye/contract';
+import { after, describeCompletedOrders, ORDER_RULES, orderName } from '@zagaye/contract';
 import type { PayablePurpose } from '../payments/purpose';
 import { returnStock, takeStock } from '../shops/stock';
 import { callOff } from './cancel';
@@ -9,11 +9,6 @@ import { loadOrder, type OrderRecord } from './record';
 import { byItem, readShelf, refuseIfShort } from './stock';
 
 export type OrderPurpose = PayablePurpose<{ orderId: string }, OrderRecord>;
-
-function describeRecord(completed: number) {
-  if (completed === 0) return 'No orders completed yet';
-  return `${completed.toLocaleString('en')} ${completed === 1 ? 'order' : 'orders'} completed`;
-}
 
 /** The buyer pays the seller directly. Stock leaves the shelf as the money is reserved. */
 export const orderPayment = (listener: OrderListener): OrderPurpose => ({
@@ -33,7 +28,7 @@ export const orderPayment = (listener: OrderListener): OrderPurpose => ({
       to: { userId: order.sellerId },
       toLabel: order.shopName,
       description: orderName(order),
-      detail: describeRecord(order.shopCompletedOrders),
+      detail: describeCompletedOrders(order.shopCompletedOrders),
       conversationId: order.conversationId,
       slot: `order:${order.id}`,
     };

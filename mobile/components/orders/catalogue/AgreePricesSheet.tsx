@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  agreedPrice,
+  formatNaira,
+  linesTotalKobo,
+  parseNaira,
+  serviceFeeKobo,
+  typedNaira,
+  type NewOrder,
+} from '@zagaye/contract';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { Card, DetailRow, FormAmountField } from '@/components/ui';
+import type { Basket } from '@/hooks/orders';
+import { FormSheet } from '../sheets/FormSheet';
+import { amountText } from '../wording';
+
+const PricesByItem = z.record(z.string(), typedNaira.pipe(agreedPrice));
+
+interface AgreePricesSheetProps {
+  lines: Basket['lines'];
+  error: unknown;
+  onSend: (lines: NewOrder['lines']) => Promise<void>;
+  onClose: () => void;
+}
+
+export function AgreePricesSheet({ lines, onSend, ...sheet }: AgreePricesSheetProps) {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(PricesByItem),
+    defaultValues: Object.fromEntries(lines.map((line) => [line.id, amountText(line.priceKobo)])),
+  });
+  const typed = useWatch({ control });
+  const totalKobo = linesTotalKobo(
+    lines.map(({ id, qty }) => ({ qty, priceKobo: parseNaira(typed[id] ?? '').kobo ?? 0 })),
+  );
+  const feeKobo = serviceFeeKobo(totalKobo);
+  const submit = handleSubmit((prices) =>
+    onSend(lines.map(({ id, qty }) => ({ itemId: id, qty, agreedKobo: prices[id] }))),
+  );
+
+  return (
+    <FormSheet
+      {...sheet}
+      title="Agreed prices"
+      subtitle="For this order only. Your listed prices stay the same."
+      submitLabel="Send order"
+      form={formState}
+      onSubmit={submit}
+    >
+      {lines.map(({ id, title, qty, priceKobo }) => (
+        <FormAmountField
+          key={id}
+          control={control}
+          name={id}
+          label={qty === 1 ? title : `${title}, each of ${qty}`}
+          hint={`Listed at ${formatNaira(priceKobo)}`}
+          selectTextOnFocus
+        />
+      ))}
+      <Card>
+        <DetailRow strong label="The buyer pays" value={formatNaira(totalKobo)} />
+        <DetailRow label="Service fee" value={formatNaira(-feeKobo)} />
+        <DetailRow label="You will get" value={formatNaira(totalKobo - feeKobo)} />
+      </Card>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  awaitsRefundAnswer,
+  formatNaira,
+  type Order,
+  type OrderAction,
+  type OrderEvent,
+  type OrderParty,
+  type OrderState,
+} from '@zagaye/contract';
+import type { StatusTone } from '@/theme';
+
+interface Status {
+  label: string;
+  tone: StatusTone;
+}
+
+const STATUS: Record<OrderState, Status> = {
+  pending: { label: 'Awaiting payment', tone: 'due' },
+  paid: { label: 'Paid', tone: 'paid' },
+  shipped: { label: 'Shipped', tone: 'accent' },
+  completed: { label: 'Completed', tone: 'paid' },
+  cancelled: { label: 'Cancelled', tone: 'neutral' },
+  refunded: { label: 'Refunded', tone: 'neutral' },
+};
+
+export function statusOf(order: Order): Status {
+  if (order.processing === 'payment') return { label: 'Processing', tone: 'due' };
+  if (order.processing === 'refund') return { label: 'Refunding', tone: 'due' };
+  return awaitsRefundAnswer(order) ? { label: 'Refund asked', tone: 'late' } : STATUS[order.state];
+}
+
+export const EVENT_LABELS: Record<OrderEvent, string> = {
+  placed: 'Ordered',
+  placed_by_seller: 'Order made by the seller',
+  won: 'Won at auction',
+  delivery_chosen: 'Delivery address given',
+  pickup_chosen: 'Pickup chosen',
+  delivery_priced: 'Delivery charge set',
+  payment_failed: 'A payment failed',
+  paid: 'Paid to the seller',
+  shipped: 'Shipped',
+  received: 'Receipt confirmed',
+  auto_completed: 'Completed 7 days after shipping',
+  cancelled_by_buyer: 'Cancelled by the buyer',
+  cancelled_by_seller: 'Cancelled by the seller',
+  expired: 'Not paid in time',
+  payment_reversed: 'The bank reversed the payment',
+  refund_asked: 'Refund asked',
+  refund_declined: 'Refund declined',
+  refund_failed: 'A refund failed',
+  refunded: 'Refunded',
+  refund_reversed: 'The bank reversed the refund',
+};
+
+export const actionLabel = (order: Order, action: OrderAction): string =>
+  ({
+    pay: `Pay ${formatNaira(order.totalKobo)}`,
+    chooseDelivery: order.fulfilment === 'pickup' ? 'Have it delivered' : 'Change delivery',
+    priceDelivery: order.deliveryKobo === null ? 'Set delivery charge' : 'Change delivery charge',
+    cancel: 'Cancel order',
+    ship: 'Mark as shipped',
+    confirm: 'Confirm receipt',
+    askRefund: 'Ask for a refund',
+    refund:
+      order.state === 'paid' && !awaitsRefundAnswer(order)
+        ? 'Cancel and refund'
+        : `Refund ${formatNaira(order.totalKobo)}`,
+    declineRefund: 'Decline the refund',
+  })[action];
+
+export const otherSideOf = (order: Order, party: OrderParty) =>
+  party === 'buyer' ? order.shopName : order.buyer.displayName;
+
+export function countItems(lines: { qty: number }[]) {
+  const count = lines.reduce((sum, { qty }) => sum + qty, 0);
+  return count === 1 ? '1 item' : `${count.toLocaleString('en')} items`;
+}
+
+/** An amount as it stands in a field that draws its own ₦. */
+export const amountText = (kobo: number) => formatNaira(kobo).replace('₦', '');
+
+export const isLowStock = (stock: number) => stock <= 5;
+
+export function describeStock(stock: number) {
+  if (stock === 0) return undefined;
+  return isLowStock(stock) ? `Only ${stock} left` : `${stock.toLocaleString('en')} in stock`;
+}
