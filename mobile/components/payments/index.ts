@@ -1,2 +1,3 @@
 export { PaymentCard } from './PaymentCard';
 export { RefusalNotice } from './RefusalNotice';
+export { UnfinishedPayment } from './UnfinishedPayment';
