@@ -28,7 +28,8 @@ export const profileApi = api
         keepUnusedDataFor: 0,
       }),
       deleteMe: mutation(build, routes.deleteMe, {
-        invalidatesTags: (_, error) => (error?.code === 'deletion_blocked' ? ['Deletion'] : []),
+        invalidatesTags: (_, error) =>
+          error?.code === 'deletion_blocked' ? ['Deletion' as const] : [],
       }),
       report: mutation(build, routes.report),
     }),
