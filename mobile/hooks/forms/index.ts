@@ -1,0 +1,2 @@
+export { useDiscardGuard } from './useDiscardGuard';
+export { useSearch } from './useSearch';
