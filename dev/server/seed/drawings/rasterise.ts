@@ -1,0 +1,3 @@
+import sharp from 'sharp';
+
+process.stdin.pipe(sharp().jpeg()).pipe(process.stdout);
