@@ -1,3 +1,0 @@
-import sharp from 'sharp';
-
-process.stdin.pipe(sharp().jpeg()).pipe(process.stdout);
