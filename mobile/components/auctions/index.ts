@@ -1,1 +1,5 @@
+export { AuctionActions } from './AuctionActions';
 export { AuctionCard } from './AuctionCard';
+export { AuctionFacts } from './AuctionFacts';
+export { BidRow } from './BidRow';
+export { LiveAuctions } from './LiveAuctions';

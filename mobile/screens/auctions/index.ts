@@ -1,6 +1,9 @@
 import type { Screens } from '@/navigation/types';
+import { AuctionEditorScreen } from './AuctionEditorScreen';
+import { AuctionScreen } from './AuctionScreen';
 import type { AuctionsParams } from './params';
 
 export const auctionsScreens: Screens<AuctionsParams> = {
-  Auction: () => null,
+  Auction: AuctionScreen,
+  AuctionEditor: AuctionEditorScreen,
 };

@@ -1,0 +1,30 @@
+import { AUCTION_RULES, SECOND_MS, type Auction } from '@zagaye/contract';
+import { Pill } from '@/components/ui';
+import { useNow } from '@/hooks';
+import { formatTimeLeft } from '@/utils/dates';
+
+const OUTCOMES = {
+  ended: { label: 'Awaiting payment', tone: 'due' },
+  paid: { label: 'Sold', tone: 'paid' },
+  unsold: { label: 'Unsold', tone: 'neutral' },
+} as const;
+
+/** The time left, or the outcome. */
+export function AuctionStatus({ auction: { state, endsAt } }: { auction: Auction }) {
+  return state === 'live' ? <Countdown endsAt={endsAt} /> : <Pill {...OUTCOMES[state]} />;
+}
+
+/** Apart from the rest, so that nothing else is drawn again each second. */
+function Countdown({ endsAt }: Pick<Auction, 'endsAt'>) {
+  const now = useNow(SECOND_MS);
+  const leftMs = Date.parse(endsAt) - now.getTime();
+  // Only the server knows whether a last bid extended it.
+  if (leftMs <= 0) return <Pill label="Closing" tone="neutral" />;
+  return (
+    <Pill
+      icon="time-outline"
+      label={`${formatTimeLeft(endsAt, now)} left`}
+      tone={leftMs <= AUCTION_RULES.extensionMs ? 'late' : 'accent'}
+    />
+  );
+}

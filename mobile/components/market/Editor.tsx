@@ -1,0 +1,25 @@
+import type { PropsWithChildren } from 'react';
+import { Banner, Button, Header, Screen } from '@/components/ui';
+import type { useEditor } from '@/hooks/market';
+
+interface EditorProps extends PropsWithChildren {
+  title: string;
+  submitLabel: string;
+  /** What `useEditor` returned. */
+  editor: Pick<ReturnType<typeof useEditor>, 'problem' | 'button' | 'uploading'>;
+}
+
+/** A form as a screen. Its button waits for uploads, so that nothing is saved without its photos. */
+export function Editor({ title, submitLabel, editor, children }: EditorProps) {
+  const footer = (
+    <>
+      {editor.problem ? <Banner tone="late" message={editor.problem} /> : null}
+      <Button {...editor.button(submitLabel)} disabled={editor.uploading} />
+    </>
+  );
+  return (
+    <Screen scroll header={<Header title={title} />} footer={footer}>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { describeCompletedOrders, type Shop } from '@zagaye/contract';
+import { LiveAuctions } from '@/components/auctions';
+import { Banner, Card, RoundAction, Row, SectionLabel, Stack, Text } from '@/components/ui';
+import { useAppNavigation, useMe } from '@/hooks';
+import { useShareLink } from '@/hooks/market';
+import { Gutter } from './Gutter';
+
+interface MyShopHeaderProps {
+  shop: Shop;
+  /** Whether a list of items follows. */
+  hasItems: boolean;
+}
+
+export function MyShopHeader({ shop, hasItems }: MyShopHeaderProps) {
+  const navigation = useAppNavigation();
+  const shareLink = useShareLink();
+  const me = useMe();
+  return (
+    <Gutter>
+      {me.tier === 0 && (
+        <Banner
+          tone="due"
+          icon="shield-outline"
+          message="Buyers can’t pay you until your account is verified."
+          action={{
+            label: 'Verify to get paid',
+            onPress: () => navigation.navigate('Verification'),
+          }}
+        />
+      )}
+      <Card>
+        <Stack>
+          <Text variant="title">{shop.name}</Text>
+          <Text variant="footnote" tone="secondary">
+            {describeCompletedOrders(shop.completedOrders)}
+          </Text>
+        </Stack>
+        {shop.description ? (
+          <Text variant="subhead" numberOfLines={3}>
+            {shop.description}
+          </Text>
+        ) : null}
+      </Card>
+      <Row gap="xs" align="flex-start">
+        <RoundAction
+          icon="add"
+          label="Add item"
+          onPress={() => navigation.navigate('ItemEditor', {})}
+        />
+        <RoundAction
+          icon="hammer-outline"
+          label="Start auction"
+          onPress={() => navigation.navigate('AuctionEditor', { shopId: shop.id })}
+        />
+        <RoundAction
+          icon="create-outline"
+          label="Edit shop"
+          onPress={() => navigation.navigate('ShopEditor', { shop })}
+        />
+        <RoundAction
+          icon="share-social-outline"
+          label="Share"
+          onPress={() => shareLink(`shops/${shop.id}`, `${shop.name} on Zagaye`)}
+        />
+      </Row>
+      <LiveAuctions shopId={shop.id} />
+      {hasItems && <SectionLabel label="Items" />}
+    </Gutter>
+  );
+}

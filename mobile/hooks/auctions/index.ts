@@ -1,0 +1,1 @@
+export { useAuctionPayment } from './useAuctionPayment';

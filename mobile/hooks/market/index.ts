@@ -1,0 +1,3 @@
+export { useAttempt } from './useAttempt';
+export { useEditor } from './useEditor';
+export { useShareLink } from './useShareLink';
