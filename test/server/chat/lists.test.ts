@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { routes } from '@zagaye/contract';
+import { expect, test } from 'vitest';
+import { postCard, postLine, reviseCard } from '../../../server/src/chat/cards';
+import { transaction } from '../../../server/src/platform/database';
+import { useWorld } from '../../support/server';
+import { directChat, group, hears, online } from './helpers';
+
+const world = useWorld();
+const two = () => Promise.all([online(world), online(world, 'Bọ́lá Adé')]);
+
+test('two people have one chat, which the other sees only once it has a message', async () => {
+  const [ada, bola] = await two();
+  const [id, ...repeats] = await Promise.all([
+    directChat(ada, bola),
+    directChat(ada, bola),
+    directChat(ada, bola),
+  ]);
+  expect(repeats).toEqual([id, id]);
+  expect((await ada.call(routes.listConversations)).items).toMatchObject([
+    { id, peer: { id: bola.id }, lastMessage: null },
+  ]);
+  expect((await bola.call(routes.listConversations)).items).toEqual([]);
+
+  await ada.say(id, 'Hello');
+  expect((await bola.call(routes.listConversations)).items).toMatchObject([
+    { id, peer: { id: ada.id }, unreadCount: 1, lastMessage: { body: 'Hello' } },
+  ]);
+  expect(await directChat(bola, ada)).toBe(id);
+  await expect(directChat(ada, ada)).rejects.toMatchObject({ status: 400 });
+  await expect(directChat(ada, { ...bola, id: randomUUID() })).rejects.toMatchObject({
+    status: 404,
+  });
+});
+
+test("the unread count is the others' messages past the marker, which never moves back", async () => {
+  const [ada, bola] = await two();
+  const id = await directChat(ada, bola);
+  for (const sender of [bola, ada, bola, bola, ada]) await sender.say(id, 'Hi');
+  const unreadAfter = async (seq: number) => {
+    await ada.call(routes.markConversationRead, { id, seq });
+    return (await ada.chat(id)).unreadCount;
+  };
+
+  expect(await unreadAfter(0)).toBe(3);
+  expect(await unreadAfter(3)).toBe(1);
+  expect(await unreadAfter(1)).toBe(1);
+  expect(await unreadAfter(999)).toBe(0);
+  await bola.say(id, 'One more');
+  expect(await ada.chat(id)).toMatchObject({ readSeq: 5, unreadCount: 1 });
+});
+
+test('chats page by latest message, and are found by name without accents', async () => {
+  const [ada, bola] = await two();
+  const direct = await directChat(ada, bola);
+  const cloth = await group(ada, [bola], 'Aṣọ òkè 100%');
+  const choir = await group(ada, [bola], 'Choir');
+  await world.advance(1);
+  await bola.say(direct, 'Latest');
+
+  const first = await ada.call(routes.listConversations, { limit: 2 });
+  const rest = await ada.call(routes.listConversations, { limit: 2, cursor: first.nextCursor! });
+  expect([...first.items, ...rest.items].map(({ id }) => id)).toEqual([direct, choir, cloth]);
+  expect(rest.nextCursor).toBeNull();
+
+  const found = async (search: string) =>
+    (await ada.call(routes.listConversations, { search })).items.map(({ id }) => id);
+  expect(await found('BOLA')).toEqual([direct]);
+  expect(await found('aso oke')).toEqual([cloth]);
+  expect(await found('%')).toEqual([cloth]);
+  expect(await found('Obi')).toEqual([]);
+  expect((await ada.attempt(routes.listConversations, { cursor: 'nonsense' })).status).toBe(400);
+});
+
+test('history pages back, and gives just what came after or before a number', async () => {
+  const [ada, bola] = await two();
+  const id = await directChat(ada, bola);
+  for (let count = 0; count < 7; count++) await ada.say(id, 'Hi');
+  async function pages(query: object) {
+    const found = [];
+    for (let cursor: string | null = ''; cursor !== null;) {
+      const page: { items: { seq: number }[]; nextCursor: string | null } = await bola.call(
+        routes.listMessages,
+        { id, limit: 3, cursor, ...query },
+      );
+      found.push(page.items.map(({ seq }) => seq).join());
+      cursor = page.nextCursor;
+    }
+    return found;
+  }
+
+  expect(await pages({})).toEqual(['7,6,5', '4,3,2', '1']);
+  expect(await pages({ afterSeq: 4 })).toEqual(['7,6,5']);
+  expect(await pages({ afterSeq: 3 })).toEqual(['7,6,5', '4']);
+  expect(await pages({ afterSeq: 7 })).toEqual(['']);
+  expect(await pages({ beforeSeq: 5 })).toEqual(['4,3,2', '1']);
+});
+
+test('a stranger can learn nothing of a chat', async () => {
+  const [ada, bola] = await two();
+  const id = await directChat(ada, bola);
+  const stranger = await online(world);
+  for (const route of [
+    routes.getConversation,
+    routes.listMessages,
+    routes.listGroupMembers,
+    routes.markConversationRead,
+  ]) {
+    expect((await stranger.attempt(route, { id })).status).toBe(404);
+  }
+});
+
+test('a sync with nothing new carries no page', async () => {
+  const [ada, bola] = await two();
+  const id = await directChat(ada, bola);
+  const { version } = await ada.call(routes.syncConversations);
+  expect(await ada.call(routes.syncConversations, { version })).toEqual({ version, page: null });
+
+  await bola.say(id, 'News');
+  expect((await ada.call(routes.syncConversations, { version })).page?.items).toMatchObject([
+    { unreadCount: 1 },
+  ]);
+});
+
+test('a card goes out only with its commit, and its summary can change', async () => {
+  const [ada, bola] = await two();
+  const conversationId = await directChat(ada, bola);
+  const card = {
+    conversationId,
+    senderId: ada.id,
+    kind: 'order',
+    refId: randomUUID(),
+    body: 'Order #1',
+  } as const;
+  const undone = transaction(world.ctx, async (tx) => {
+    await postLine(tx, conversationId, 'Never said');
+    throw new Error('Undone');
+  });
+  await expect(undone).rejects.toThrow('Undone');
+
+  await transaction(world.ctx, (tx) => postCard(tx, card));
+  expect(await hears(ada.socket, 'Order #1')).toMatchObject({ ...card, seq: 1 });
+  await transaction(world.ctx, (tx) => reviseCard(tx, card.refId, 'Order #1 paid'));
+
+  expect(await bola.socket.next('message:revised')).toEqual({
+    conversationId,
+    seq: 1,
+    body: 'Order #1 paid',
+  });
+  expect(bola.socket.heard('message:new')).toHaveLength(1);
+  expect(await bola.chat(conversationId)).toMatchObject({
+    unreadCount: 1,
+    lastMessage: { body: 'Order #1 paid' },
+  });
+});
