@@ -3,6 +3,7 @@ import { Gutter, MyShopPane, ShopsPane } from '@/components/market';
 import { BuyingPane, SellingPane } from '@/components/orders';
 import { TabHeader } from '@/components/shell';
 import { IconButton, Screen, SearchField, SegmentedControl } from '@/components/ui';
+import { useDebounced } from '@/hooks/useDebounced';
 import type { TabProps } from '@/navigation/types';
 
 const SEGMENTS = [
@@ -18,6 +19,8 @@ export function MarketScreen({ route, navigation }: TabProps<'Market'>) {
   const [orderSearch, setOrderSearch] = useState<string>();
   const listsOrders = segment === 'buying' || segment === 'selling';
   const isSearching = listsOrders && orderSearch !== undefined;
+  const settled = useDebounced(orderSearch?.trim());
+  const search = isSearching ? settled : undefined;
 
   function show(chosen: typeof segment) {
     setOrderSearch(undefined);
@@ -49,10 +52,8 @@ export function MarketScreen({ route, navigation }: TabProps<'Market'>) {
         )}
       </Gutter>
       {segment === 'shops' && <ShopsPane onOpenShop={() => show('myShop')} />}
-      {segment === 'buying' && <BuyingPane search={orderSearch} onBrowse={() => show('shops')} />}
-      {segment === 'selling' && (
-        <SellingPane search={orderSearch} onOpenShop={() => show('myShop')} />
-      )}
+      {segment === 'buying' && <BuyingPane search={search} onBrowse={() => show('shops')} />}
+      {segment === 'selling' && <SellingPane search={search} onOpenShop={() => show('myShop')} />}
       {segment === 'myShop' && <MyShopPane />}
     </Screen>
   );

@@ -1,0 +1,67 @@
+import { naira, routes } from '@zagaye/contract';
+import { openRoom } from '../server/rooms/fixtures';
+import { button } from './chat-steps';
+import { addPhotos, confirmPayment, field, openSegment } from './market-steps';
+import { expect, openTab, shown, test } from './support';
+
+test('acceptance: paid room join', async ({ world, phones }) => {
+  const bisi = await world.signUp({ name: 'Bisi Adeyemi' });
+  const owner = await phones.open(bisi, { path: '/rooms' });
+  await button(owner, 'New room').click();
+  await addPhotos(owner, 'teal');
+  await field(owner, 'Room name').fill('Fabric Wholesale');
+  await owner.getByRole('radio', { name: 'Trade' }).click();
+  await field(owner, 'Joining fee').fill('500');
+  await button(owner, 'Create room').click();
+  await button(owner, 'Members').click();
+
+  const ada = await world.signUp({ name: 'Ada Obi', tier: 1, balanceKobo: naira(2_000) });
+  const page = await phones.open(ada);
+  await openTab(page, 'Rooms');
+  const card = page.getByRole('button', { name: 'Fabric Wholesale' });
+  await expect(card).toContainText('Trade · 1 member');
+  await expect(card).toContainText('₦500 to join');
+  await card.click();
+  await button(page, 'Join for ₦500').click();
+  await expect(shown(page, '₦7.50')).toBeVisible();
+  await confirmPayment(page, ada.pin);
+
+  await button(page, 'Open chat').click();
+  await expect(field(page, 'Message')).toBeVisible();
+  await expect(owner.getByRole('button', { name: /Ada Obi.*Joined.*Paid/ })).toBeVisible();
+  const [payment] = (await ada.call(routes.listPayments, { purpose: 'room_fee' })).items;
+  const members = await ada.call(routes.listRoomMembers, { id: payment!.recipient.roomId! });
+  expect(members.items[0]).toMatchObject({
+    userId: ada.id,
+    role: 'member',
+    paymentId: payment!.id,
+  });
+  expect([await ada.balance(), await bisi.balance()]).toEqual([naira(1_500), 49_250]);
+});
+
+test('a removed member loses the room at once, and can return when the owner allows it', async ({
+  world,
+  phones,
+}) => {
+  const tunde = await world.signUp({ name: 'Tunde Bakare' });
+  const sade = await world.signUp({ name: 'Sade Lawal', tier: 0 });
+  const path = `/rooms/${(await openRoom(tunde)).id}`;
+  const member = await phones.open(sade, { path });
+  await button(member, 'Join room').click();
+  await expect(field(member, 'Message')).toBeVisible();
+
+  const owner = await phones.open(tunde, { path });
+  await button(owner, 'Members').click();
+  await owner.getByRole('button', { name: 'Sade Lawal' }).click();
+  await button(owner, 'Remove from room').click();
+  await button(owner, 'Remove').click();
+
+  await expect(field(member, 'Message')).toBeHidden();
+  await button(member, 'Back').click();
+  await expect(shown(member, 'unless its owner allows you back')).toBeVisible();
+
+  await openSegment(owner, 'Removed');
+  await button(owner, 'Allow back Sade Lawal').click();
+  await button(member, 'Join room').click();
+  await expect(field(member, 'Message')).toBeVisible();
+});
