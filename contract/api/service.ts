@@ -7,4 +7,10 @@ export const serviceRoutes = {
     summary: '200 when the server can serve',
     access: 'public',
   },
+  live: {
+    method: 'GET',
+    path: '/live',
+    summary: '200 while the process runs, with or without its database',
+    access: 'public',
+  },
 } as const satisfies Routes;
