@@ -3,6 +3,7 @@ import { isLateOn } from './schedule';
 
 export type CellLook = CellState | CellMark | 'upcoming';
 
+type UnpaidLook = 'upcoming' | 'due' | 'late';
 type Progress = Pick<Circle, 'state' | 'currentRound'>;
 type Dated = Pick<CircleRound, 'round' | 'dueDate'>;
 
@@ -14,12 +15,11 @@ export const potKoboOf = (circle: Pick<Circle, 'amountKobo' | 'memberCount'>) =>
   circle.amountKobo * circle.memberCount;
 
 /** How every unpaid cell of a round looks. All but an upcoming one can be paid. */
-export function unpaidLook(circle: Progress, { round, dueDate }: Dated, today: string) {
+export function unpaidLook(circle: Progress, { round, dueDate }: Dated, today: string): UnpaidLook {
   if (!takesContributions(circle)) return 'upcoming';
   if (dueDate > today) return round > circle.currentRound ? 'upcoming' : 'due';
   return isLateOn(dueDate, today) ? 'late' : 'due';
 }
-export type UnpaidLook = ReturnType<typeof unpaidLook>;
 
 /** Takes the round's `unpaidLook`, so that a grid works out each column's dates only once. */
 export function cellLook(round: CircleRound, position: number, unpaid: UnpaidLook): CellLook {

@@ -2,9 +2,9 @@ import type { Circle, CircleMember } from '@zagaye/contract';
 import { useMemo, useState, type ReactNode } from 'react';
 import { EmptyState, Header, IconButton, Screen } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
-import { useToday } from '@/hooks/circles';
+import { useTightFit, useToday } from '@/hooks/circles';
 import { shortNames } from '@/utils/circles/names';
-import { circleWords } from '@/utils/circles/words';
+import { circleWords, rateWords } from '@/utils/circles/words';
 import { FormingCircle } from './forming/FormingCircle';
 import { RunningCircle } from './RunningCircle';
 import { CircleSheets } from './sheets/CircleSheets';
@@ -24,6 +24,7 @@ const tookNoMoney = ({ rounds }: Circle) =>
 export function CircleDetail({ circle, me, notice }: CircleDetailProps) {
   const navigation = useAppNavigation();
   const today = useToday();
+  const { narrow } = useTightFit();
   const names = useMemo(
     () => shortNames(circle.members.map((member) => member.displayName)),
     [circle.members],
@@ -35,7 +36,7 @@ export function CircleDetail({ circle, me, notice }: CircleDetailProps) {
     <>
       <Header
         title={circle.name}
-        subtitle={circleWords(circle)}
+        subtitle={narrow ? rateWords(circle) : circleWords(circle)}
         actions={
           me.accepted && (
             <>

@@ -8,16 +8,17 @@ import {
 import { Banner, Button, Text } from '@/components/ui';
 import { useAppNavigation, useOnline } from '@/hooks';
 import { lookAt, nameAt, type CircleView } from '@/utils/circles/view';
-import { dueWords, latenessWords, weekdayWords } from '@/utils/circles/words';
+import { dueWords, latenessWords, unbroken, weekdayWords } from '@/utils/circles/words';
 
 function owedWords(view: CircleView, column: CircleRound, late: boolean) {
   const { circle, today } = view;
   const { round, dueDate } = column;
   const owed = `${formatNaira(circle.amountKobo)} for round ${round}`;
-  if (!late)
-    return `${owed}, due ${dueWords(dueDate, today)} · late from ${weekdayWords(lateDateOf(dueDate))}`;
   const receiver = creditorOf(circle, column) ? nameAt(view, round, 'you') : 'the pot';
-  return `${owed}, ${latenessWords(dueDate, today)} · goes to ${receiver}`;
+  const deadline = unbroken(`late from ${weekdayWords(lateDateOf(dueDate))}`);
+  return late
+    ? `${owed}, ${latenessWords(dueDate, today)} · ${unbroken('goes to ')}${receiver}`
+    : `${owed}, due ${dueWords(dueDate, today)} · ${deadline}`;
 }
 
 interface PayContributionProps {
@@ -49,7 +50,7 @@ export function PayContribution({ view, onLeave }: PayContributionProps) {
       <Banner
         tone="paid"
         title="You are paid up"
-        message={`Next: ${amount} for round ${round}, due ${dueWords(dueDate, today)}`}
+        message={`Next: ${amount}, due ${dueWords(dueDate, today)}`}
       />
     );
 

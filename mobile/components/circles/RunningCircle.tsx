@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner, Screen } from '@/components/ui';
+import { useTightFit } from '@/hooks/circles';
 import { useStyles, type Theme } from '@/theme';
 import type { CircleView } from '@/utils/circles/view';
 import { CircleGrid } from './grid/CircleGrid';
@@ -18,10 +19,18 @@ interface RunningCircleProps {
 /** Circle Detail for a circle that has started: all of it is in sight without scrolling. */
 export function RunningCircle({ view, header, onOpen }: RunningCircleProps) {
   const styles = useStyles(createStyles);
+  // With no room for it all, the page scrolls, rather than squeeze the grid away.
+  const { short } = useTightFit();
+  const { height } = useWindowDimensions();
   const cancelled = view.circle.state === 'cancelled';
   const delayed = view.circle.rounds.find((round) => round.payout === 'delayed');
   return (
-    <Screen header={header} footer={!cancelled && <PayContribution view={view} />}>
+    <Screen
+      scroll={short}
+      padded={false}
+      header={header}
+      footer={!cancelled && <PayContribution view={view} />}
+    >
       <View style={styles.top}>
         <TurnCard view={view} onOpen={onOpen} />
         {delayed && (
@@ -31,7 +40,9 @@ export function RunningCircle({ view, header, onOpen }: RunningCircleProps) {
           />
         )}
       </View>
-      <CircleGrid view={view} onOpen={onOpen} />
+      <View style={short ? { height: height / 2 } : styles.fill}>
+        <CircleGrid view={view} onOpen={onOpen} />
+      </View>
       <Legend cancelled={cancelled} />
     </Screen>
   );
@@ -39,5 +50,6 @@ export function RunningCircle({ view, header, onOpen }: RunningCircleProps) {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
+    fill: { flex: 1 },
     top: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   });

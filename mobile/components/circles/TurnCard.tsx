@@ -2,6 +2,7 @@ import { canReleaseEarly, debtsOf, formatNaira, paidCountOf, potKoboOf } from '@
 import { StyleSheet } from 'react-native';
 import { PersonAvatar } from '@/components/shell';
 import { Card, IconDisc, Row, Stack, Text } from '@/components/ui';
+import { useTightFit } from '@/hooks/circles';
 import { useStyles, type Theme } from '@/theme';
 import { memberAt, nameAt, roundAt, type CircleView } from '@/utils/circles/view';
 import { dueWords } from '@/utils/circles/words';
@@ -22,6 +23,7 @@ interface TurnCardProps {
 
 function RunningCard({ view, onOpen }: TurnCardProps) {
   const styles = useStyles(createStyles);
+  const { narrow } = useTightFit();
   const { circle, me, today } = view;
   const round = circle.currentRound;
   const paidCount = paidCountOf(roundAt(view, round));
@@ -32,11 +34,10 @@ function RunningCard({ view, onOpen }: TurnCardProps) {
       <Row gap="md">
         <PersonAvatar person={memberAt(view, round)} />
         <Stack fill>
-          <Text
-            variant="overline"
-            tone="secondary"
-          >{`Round ${round} of ${circle.memberCount}`}</Text>
-          <Text variant="title" numberOfLines={3}>
+          <Text variant="overline" tone="secondary">
+            Round {round} of {circle.memberCount}
+          </Text>
+          <Text variant={narrow ? 'headline' : 'title'} weight="bold">
             {`${nameAt(view, round)} ${round === me.position ? 'collect' : 'collects'} ${formatNaira(potKoboOf(circle))}`}
           </Text>
         </Stack>
@@ -45,7 +46,7 @@ function RunningCard({ view, onOpen }: TurnCardProps) {
         value={paidCount}
         total={circle.memberCount}
         verb="paid"
-        detail={`${formatNaira(paidCount * circle.amountKobo)} in`}
+        detail={narrow ? undefined : `${formatNaira(paidCount * circle.amountKobo)} in`}
         aside={myTurnWords(view)}
       />
       {releasable && (

@@ -1,2 +1,3 @@
 export { useCancelCircle, useLeaveCircle, useShareCircle } from './useCircleActions';
 export { useToday } from './useToday';
+export { useTightFit } from './useTightFit';

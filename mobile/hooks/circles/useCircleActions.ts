@@ -1,4 +1,4 @@
-import { formatNaira, type Circle } from '@zagaye/contract';
+import type { Circle } from '@zagaye/contract';
 import { useConfirm } from '@/components/shared';
 import { useToast } from '@/components/ui';
 import { shareText, shareTextFile } from '@/services/device';
@@ -9,6 +9,7 @@ import {
 } from '@/store/circles';
 import { standingText } from '@/utils/circles/standing-text';
 import type { CircleView } from '@/utils/circles/view';
+import { rateWords } from '@/utils/circles/words';
 import { errorText } from '@/utils/errors';
 import { shareLink } from '@/utils/links';
 
@@ -54,7 +55,7 @@ export function useCancelCircle({ id, name, state }: Circle) {
 }
 
 export function useShareCircle(view: CircleView) {
-  const { id, name, amountKobo, frequency } = view.circle;
+  const { id, name } = view.circle;
   const toast = useToast();
   const [exportCircle] = useExportCircleMutation();
 
@@ -70,7 +71,7 @@ export function useShareCircle(view: CircleView) {
       report(
         shareLink(
           `circles/${id}`,
-          `You are invited to ${name} on Zagaye: ${formatNaira(amountKobo)} ${frequency}. Read the terms and accept:`,
+          `You are invited to ${name} on Zagaye: ${rateWords(view.circle)}. Read the terms and accept:`,
         ),
       ),
     shareStatement: () =>

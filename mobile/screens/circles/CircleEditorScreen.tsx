@@ -1,10 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { CIRCLE_LIMITS, day, dueDateOf, parseNaira } from '@zagaye/contract';
-import { useEffect } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { PayoutOrder, PotPreview, useCircleForm } from '@/components/circles';
 import { RefusalNotice } from '@/components/payments';
-import { useConfirm } from '@/components/shared';
 import {
   Banner,
   Button,
@@ -18,6 +15,7 @@ import {
 } from '@/components/ui';
 import { useMe } from '@/hooks';
 import { useToday } from '@/hooks/circles';
+import { useDiscardGuard } from '@/hooks/forms';
 import type { ScreenProps } from '@/navigation/types';
 import { dateWords } from '@/utils/circles/words';
 
@@ -30,8 +28,7 @@ export function CircleEditorScreen({ route, navigation }: ScreenProps<'CircleEdi
   const circle = route.params?.circle;
   const verified = useMe().tier > 0;
   const today = useToday();
-  const confirm = useConfirm();
-  const { form, submit, saved, refusal } = useCircleForm(circle, today);
+  const { form, submit, refusal } = useCircleForm(circle, today);
   const { control, formState } = form;
   const members = useController({ control, name: 'members' });
   const [amount, frequency, startDate] = useWatch({
@@ -39,19 +36,11 @@ export function CircleEditorScreen({ route, navigation }: ScreenProps<'CircleEdi
     name: ['amountKobo', 'frequency', 'startDate'],
   });
 
-  usePreventRemove(formState.isDirty && !saved, async ({ data }) => {
-    const question = {
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    };
-    if (await confirm(question)) navigation.dispatch(data.action);
+  const markSaved = useDiscardGuard(formState.isDirty);
+  const save = submit((circleId) => {
+    markSaved();
+    navigation.popTo('CircleDetail', { circleId });
   });
-
-  useEffect(() => {
-    if (saved) navigation.popTo('CircleDetail', { circleId: saved.id });
-  }, [navigation, saved]);
 
   const header = <Header title={circle ? 'Edit circle' : 'New circle'} />;
   if (!verified) {
@@ -81,7 +70,7 @@ export function CircleEditorScreen({ route, navigation }: ScreenProps<'CircleEdi
           <Button
             label={circle ? 'Save changes' : 'Send invitations'}
             busy={formState.isSubmitting}
-            onPress={submit}
+            onPress={save}
           />
         </>
       }
@@ -89,7 +78,13 @@ export function CircleEditorScreen({ route, navigation }: ScreenProps<'CircleEdi
       {circle && (
         <Banner message="Everyone must accept again, unless you only rename it, remove a member or start later." />
       )}
-      <FormTextField control={control} name="name" label="Circle name" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Circle name"
+        placeholder="Friday Ajo"
+        autoCapitalize="words"
+      />
       <FormAmountField
         control={control}
         name="amountKobo"

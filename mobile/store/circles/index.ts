@@ -1,5 +1,3 @@
-import { isAnyOf } from '@reduxjs/toolkit';
-import type { Circle } from '@zagaye/contract';
 import type { StoreArea } from '../types';
 import { circlesApi } from './api';
 import { followUpdate, keepReply } from './follow-updates';
@@ -8,19 +6,23 @@ export * from './api';
 
 const { endpoints } = circlesApi;
 
+const REPLY_WITH_CIRCLE = [
+  'createCircle',
+  'updateCircle',
+  'acceptCircle',
+  'cancelCircle',
+  'releaseRound',
+] as const;
+
 export const circlesStore: StoreArea = {
   savedQueries: [endpoints.listCircles, endpoints.getCircle, endpoints.getCircleRound],
   listen({ onEvent, startListening }) {
     onEvent('circle:update', (update, { dispatch }) => dispatch(followUpdate(update)));
-    startListening({
-      matcher: isAnyOf(
-        endpoints.createCircle.matchFulfilled,
-        endpoints.updateCircle.matchFulfilled,
-        endpoints.acceptCircle.matchFulfilled,
-        endpoints.cancelCircle.matchFulfilled,
-        endpoints.releaseRound.matchFulfilled,
-      ),
-      effect: ({ payload }, { dispatch }) => dispatch(keepReply(payload as Circle)),
-    });
+    for (const name of REPLY_WITH_CIRCLE) {
+      startListening({
+        matcher: endpoints[name].matchFulfilled,
+        effect: ({ payload }, { dispatch }) => dispatch(keepReply(payload)),
+      });
+    }
   },
 };

@@ -1,5 +1,6 @@
 import { formatDueDate, formatNaira, type CellLook, type Circle } from '@zagaye/contract';
 import { daysUntil, formatDay, formatTime } from '../dates';
+import { counted } from '../words';
 
 export const LOOK_WORDS: Record<CellLook, string> = {
   paid: 'Paid',
@@ -11,7 +12,8 @@ export const LOOK_WORDS: Record<CellLook, string> = {
   upcoming: 'Not due',
 };
 
-export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+/** Keeps a phrase on one line. */
+export const unbroken = (words: string) => words.replaceAll(' ', '\u00a0');
 
 const daysFrom = (today: string, day: string) => daysUntil(day, new Date(today));
 
@@ -19,7 +21,9 @@ const DAYS_WITHOUT_A_YEAR = 300;
 
 /** "11 Jan", with its year only where it is too far off to be clear without. */
 export const dateWords = (day: string, today: string) =>
-  Math.abs(daysFrom(today, day)) > DAYS_WITHOUT_A_YEAR ? formatDay(day) : formatDueDate(day);
+  unbroken(
+    Math.abs(daysFrom(today, day)) > DAYS_WITHOUT_A_YEAR ? formatDay(day) : formatDueDate(day),
+  );
 
 export const weekdayWords = (day: string) => formatDay(day, 'EEE d MMM');
 
@@ -38,11 +42,11 @@ type Terms = Pick<Circle, 'amountKobo' | 'frequency' | 'memberCount' | 'startDat
 export const scheduleWords = ({ frequency, memberCount, startDate }: Terms, today: string) =>
   `${frequency} for ${counted(memberCount, frequency === 'weekly' ? 'week' : 'month')} from ${dateWords(startDate, today)}`;
 
-export const circleWords = ({ amountKobo, frequency, memberCount }: Terms) =>
-  `${formatNaira(amountKobo)} ${frequency} · ${counted(memberCount, 'member')}`;
+export const rateWords = ({ amountKobo, frequency }: Terms) =>
+  `${formatNaira(amountKobo)} ${frequency}`;
 
-export const referenceWords = (reference: string) =>
-  reference.toUpperCase().replace(/.{4}(?=.)/g, '$&-');
+export const circleWords = (terms: Terms) =>
+  `${rateWords(terms)} · ${counted(terms.memberCount, 'member')}`;
 
 /** "27 Dec, 18:02". */
 export const momentWords = (instant: string) =>

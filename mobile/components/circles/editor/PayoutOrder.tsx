@@ -7,7 +7,7 @@ import { Sheet } from '@/components/shared';
 import { Button, Field, useToast } from '@/components/ui';
 import { useMe } from '@/hooks';
 import { useStyles, useTheme, type Theme } from '@/theme';
-import { counted } from '@/utils/circles/words';
+import { counted } from '@/utils/words';
 import { TurnRow, type Drag } from './TurnRow';
 
 interface PayoutOrderProps {

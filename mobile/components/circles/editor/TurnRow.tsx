@@ -1,14 +1,14 @@
 import type { Person } from '@zagaye/contract';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { PersonAvatar } from '@/components/shell';
 import { Icon, IconButton, Stack, Text } from '@/components/ui';
+import { useTightFit } from '@/hooks/circles';
 import { useStyles, type Theme } from '@/theme';
 
 const SLIDE = { duration: 140 };
-const ROOM_FOR_AVATAR = 380;
 
 /** The row being dragged, and how far down the list it now is, in rows. */
 export interface Drag {
@@ -44,7 +44,7 @@ export function TurnRow({
   onRemove,
 }: TurnRowProps) {
   const styles = useStyles(createStyles);
-  const { width } = useWindowDimensions();
+  const { narrow } = useTightFit();
 
   const pan = Gesture.Pan()
     .minDistance(0)
@@ -75,7 +75,7 @@ export function TurnRow({
       <GestureDetector gesture={pan}>
         <View aria-hidden testID={`drag-${name}`} style={styles.handle}>
           <Icon name="reorder-two-outline" size="lg" tone="secondary" />
-          {width >= ROOM_FOR_AVATAR && <PersonAvatar person={person} size="sm" />}
+          {!narrow && <PersonAvatar person={person} size="sm" />}
         </View>
       </GestureDetector>
       <Stack fill accessible role="group" aria-label={`${name}, turn ${index + 1}, ${date}`}>

@@ -58,7 +58,7 @@ export function useCircleForm(circle: Circle | undefined, today: string) {
       : {
           name: '',
           amountKobo: '',
-          frequency: 'weekly',
+          frequency: 'weekly' as const,
           startDate: addLagosDays(today, DAYS_TO_ACCEPT),
           members: [{ id, displayName, photoUrl }],
         },
@@ -67,15 +67,18 @@ export function useCircleForm(circle: Circle | undefined, today: string) {
   const [update, updating] = useUpdateCircleMutation();
   const [clientId] = useState(randomUUID);
 
-  const submit = form.handleSubmit(async ({ members: memberIds, ...terms }) => {
-    const draft = { ...terms, memberIds };
-    const { error } = await (circle
-      ? update({ ...draft, id: circle.id })
-      : create({ ...draft, clientId }));
-    const { field = '', message } = toFailure(error);
-    if (FIELDS[field]) form.setError(FIELDS[field], { message });
-  });
+  const submit = (onSaved: (circleId: string) => void) =>
+    form.handleSubmit(async ({ members: memberIds, ...terms }) => {
+      // An order that she did not touch is left out, or it would bring back anyone who has since left.
+      const untouched = memberIds.join() === circle?.members.map(({ userId }) => userId).join();
+      const { data, error } = await (circle
+        ? update({ ...terms, id: circle.id, memberIds: untouched ? undefined : memberIds })
+        : create({ ...terms, clientId, memberIds }));
+      if (data) return onSaved(data.id);
+      const { field = '', message } = toFailure(error);
+      if (FIELDS[field]) form.setError(FIELDS[field], { message });
+    });
 
-  const { data: saved, error } = circle ? updating : creating;
-  return { form, submit, saved, refusal: FIELDS[toFailure(error).field ?? ''] ? undefined : error };
+  const { error } = circle ? updating : creating;
+  return { form, submit, refusal: FIELDS[toFailure(error).field ?? ''] ? undefined : error };
 }

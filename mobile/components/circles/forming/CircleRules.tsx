@@ -1,5 +1,5 @@
 import { AUTO_RELEASE_DAYS, GRACE_DAYS } from '@zagaye/contract';
-import { Banner, Card, Icon, Row, Stack, Text, type IconName } from '@/components/ui';
+import { Banner, Card, Icon, Row, SectionLabel, Stack, Text, type IconName } from '@/components/ui';
 
 const RULES: [IconName, string][] = [
   [
@@ -24,12 +24,7 @@ const RULES: [IconName, string][] = [
 export function CircleRules() {
   return (
     <>
-      <Banner
-        tone="due"
-        icon="people-outline"
-        title="Join only people you trust"
-        message="Nobody guarantees a member who stops paying: not Zagaye, not the bank and not the organiser."
-      />
+      <SectionLabel label="How it works" />
       <Card>
         <Stack gap="md">
           {RULES.map(([icon, words]) => (
@@ -43,5 +38,16 @@ export function CircleRules() {
         </Stack>
       </Card>
     </>
+  );
+}
+
+export function TrustWarning() {
+  return (
+    <Banner
+      tone="due"
+      icon="people-outline"
+      title="Join only people you trust"
+      message="Nobody guarantees a member who stops paying: not Zagaye, not the bank and not the organiser."
+    />
   );
 }

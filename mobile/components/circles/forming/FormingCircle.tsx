@@ -15,10 +15,11 @@ import {
 import { useAppNavigation } from '@/hooks';
 import { useShareCircle } from '@/hooks/circles';
 import { roundAt, type CircleView } from '@/utils/circles/view';
-import { counted, dateWords, dueWords } from '@/utils/circles/words';
+import { dateWords, dueWords } from '@/utils/circles/words';
+import { counted } from '@/utils/words';
 import { Progress } from '../Progress';
 import { CapWarning } from './CapWarning';
-import { CircleRules } from './CircleRules';
+import { CircleRules, TrustWarning } from './CircleRules';
 import { InvitationAnswer } from './InvitationAnswer';
 import { TermsCard } from './TermsCard';
 
@@ -73,7 +74,6 @@ export function FormingCircle({ view, header }: FormingCircleProps) {
     <>
       <TermsCard view={view} />
       <CapWarning potKobo={potKoboOf(circle)} />
-      <CircleRules />
     </>
   );
 
@@ -84,7 +84,9 @@ export function FormingCircle({ view, header }: FormingCircleProps) {
           <Banner message="The terms have changed. Read them again before you accept." />
         )}
         {terms}
+        <TrustWarning />
         <TurnOrder view={view} />
+        <CircleRules />
       </Screen>
     );
   }
@@ -132,6 +134,8 @@ export function FormingCircle({ view, header }: FormingCircleProps) {
         action={circle.organiserId === me.userId ? { label: 'Edit', onPress: edit } : undefined}
       />
       {terms}
+      <TrustWarning />
+      <CircleRules />
     </Screen>
   );
 }

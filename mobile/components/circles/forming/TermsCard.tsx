@@ -1,7 +1,8 @@
 import { formatNaira, potKoboOf } from '@zagaye/contract';
 import { Card, DetailRow, Divider, Stack, Text } from '@/components/ui';
 import { memberWithId, roundAt, type CircleView } from '@/utils/circles/view';
-import { counted } from '@/utils/circles/words';
+import { rateWords } from '@/utils/circles/words';
+import { counted } from '@/utils/words';
 import { formatDay } from '@/utils/dates';
 
 /** What I pay and when, and what I collect. */
@@ -22,7 +23,7 @@ export function TermsCard({ view }: { view: CircleView }) {
         >{`on ${formatDay(roundAt(view, me.position).dueDate)}, once all have paid`}</Text>
       </Stack>
       <Divider />
-      <DetailRow label="You pay" value={`${formatNaira(circle.amountKobo)} ${circle.frequency}`} />
+      <DetailRow label="You pay" value={rateWords(circle)} />
       <DetailRow label="First payment" value={formatDay(circle.startDate)} />
       <DetailRow
         label="Last payment"

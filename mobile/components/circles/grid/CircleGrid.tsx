@@ -1,40 +1,16 @@
 import { cellLook, unpaidLook } from '@zagaye/contract';
-import { memo, useMemo, useState } from 'react';
-import {
-  Animated,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-  type NativeScrollEvent,
-} from 'react-native';
+import { memo } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { useStyles, type Theme } from '@/theme';
 import { nameAt, type CircleView } from '@/utils/circles/view';
 import type { OpenSheet } from '../sheets/subject';
 import { GridRow } from './GridRow';
+import { HeaderStrip, useSidewaysScroll } from './HeaderStrip';
 import { MAX_GRID_SCALE, useGridMetrics } from './metrics';
 import { NameCell } from './NameCell';
 import { RoundHeader } from './RoundHeader';
 import { useAxis } from './useAxis';
-
-/** Slides the round headers with the cells. On a phone this never waits for JavaScript. */
-function useHeaderSlide(onMove: (offset: number) => void) {
-  const [offset] = useState(() => new Animated.Value(0));
-  return useMemo(
-    () => ({
-      slide: { transform: [{ translateX: Animated.multiply(offset, -1) }] },
-      onScroll: Animated.event<NativeScrollEvent>(
-        [{ nativeEvent: { contentOffset: { x: offset } } }],
-        {
-          useNativeDriver: Platform.OS !== 'web',
-          listener: ({ nativeEvent }) => onMove(nativeEvent.contentOffset.x),
-        },
-      ),
-    }),
-    [offset, onMove],
-  );
-}
 
 interface CircleGridProps {
   view: CircleView;
@@ -63,7 +39,7 @@ export const CircleGrid = memo(function CircleGrid({ view, onOpen }: CircleGridP
     viewport: metrics.viewHeight,
     reveal: me.position + 0.5,
   });
-  const { slide, onScroll } = useHeaderSlide(columns.follow);
+  const { offset, onScroll } = useSidewaysScroll(columns.follow);
 
   const members = circle.members.slice(rows.from, rows.to);
   const rounds = circle.rounds
@@ -80,26 +56,26 @@ export const CircleGrid = memo(function CircleGrid({ view, onOpen }: CircleGridP
             Turn order
           </Text>
         </View>
-        <View style={styles.headers}>
-          <Animated.View style={[styles.fill, slide, { width }]}>
-            {rounds.map(({ round: { round, dueDate, payout } }) => (
-              <RoundHeader
-                key={round}
-                round={round}
-                dueDate={dueDate}
-                current={round === current}
-                delayed={payout === 'delayed'}
-                width={columnWidth}
-                onOpen={onOpen}
-              />
-            ))}
-          </Animated.View>
-        </View>
+        <HeaderStrip offset={offset} cells={sideways} width={width}>
+          {rounds.map(({ round: { round, dueDate, payout } }) => (
+            <RoundHeader
+              key={round}
+              round={round}
+              dueDate={dueDate}
+              current={round === current}
+              delayed={payout === 'delayed'}
+              width={columnWidth}
+              onOpen={onOpen}
+            />
+          ))}
+        </HeaderStrip>
       </View>
 
       <ScrollView
         ref={upDown}
         testID="grid-rows"
+        nestedScrollEnabled
+        onContentSizeChange={rows.open}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => rows.follow(nativeEvent.contentOffset.y)}
         contentContainerStyle={[styles.body, { height: count * rowHeight }]}
@@ -119,6 +95,7 @@ export const CircleGrid = memo(function CircleGrid({ view, onOpen }: CircleGridP
         <Animated.ScrollView
           ref={sideways}
           testID="grid-columns"
+          onContentSizeChange={columns.open}
           horizontal
           bounces={false}
           showsHorizontalScrollIndicator={false}
@@ -166,7 +143,7 @@ const createStyles = ({ colors, spacing, sizes }: Theme) =>
     fill: { flex: 1 },
     head: { flexDirection: 'row', borderBottomWidth: sizes.border, borderColor: colors.line },
     corner: { justifyContent: 'center', paddingLeft: spacing.lg },
-    headers: { flex: 1, overflow: 'hidden' },
+
     body: { flexDirection: 'row' },
     names: { borderRightWidth: sizes.border, borderColor: colors.line },
     currentRound: { position: 'absolute', height: '100%', backgroundColor: colors.accentTint },

@@ -20,9 +20,11 @@ export function useAxis({ axis, count, step, viewport, reveal }: Axis) {
   const opening = Math.max(0, Math.min(reveal, count) * step - viewport);
   const [scrolledTo, setScrolledTo] = useState<number>();
 
-  useLayoutEffect(() => {
+  // Also for `onContentSizeChange`: a view that is hidden or not laid out yet ignores a scroll.
+  const open = useCallback(() => {
     scroller.current?.scrollTo({ [axis]: opening, animated: false });
   }, [axis, opening]);
+  useLayoutEffect(open, [open]);
 
   const follow = useCallback(
     (offset: number) =>
@@ -36,5 +38,5 @@ export function useAxis({ axis, count, step, viewport, reveal }: Axis) {
   const spare = scrolledTo === undefined ? 1 : SPARE;
   const from = Math.max(0, first - spare);
   const to = Math.min(count, first + Math.ceil(viewport / step) + spare + 1);
-  return [scroller, { from, to, follow }] as const;
+  return [scroller, { from, to, open, follow }] as const;
 }

@@ -4,8 +4,9 @@ import { Button, Card, DetailRow, Divider, Row, Text } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { useGetCircleRoundQuery } from '@/store/circles';
 import { lookAt, memberAt, nameAt, roundAt } from '@/utils/circles/view';
-import { latenessWords, LOOK_WORDS, referenceWords, weekdayWords } from '@/utils/circles/words';
+import { latenessWords, LOOK_WORDS, weekdayWords } from '@/utils/circles/words';
 import { formatDateTime } from '@/utils/dates';
+import { formatReference } from '@/utils/payments';
 import { CellTile } from '../grid/CellTile';
 import { PayContribution } from '../PayContribution';
 import { RecordState } from './RecordState';
@@ -73,7 +74,7 @@ export function CellSheet({ view, round, position, onClose }: CellSheetProps) {
         <DetailRow label="Due" value={weekdayWords(column.dueDate)} />
         <DetailRow label="Late from" value={weekdayWords(lateDateOf(column.dueDate))} />
         {paidAt ? <DetailRow label="Paid on" value={formatDateTime(paidAt)} /> : null}
-        {reference ? <DetailRow label="Reference" value={referenceWords(reference)} /> : null}
+        {reference ? <DetailRow label="Reference" value={formatReference(reference)} /> : null}
       </Card>
       {hasPayment && <RecordState query={record} />}
     </Sheet>

@@ -1,5 +1,5 @@
 import { Sheet } from '@/components/shared';
-import { CircleRules } from '../forming/CircleRules';
+import { CircleRules, TrustWarning } from '../forming/CircleRules';
 import { TermsCard } from '../forming/TermsCard';
 import { CellSheet } from './CellSheet';
 import { DebtsSheet } from './DebtsSheet';
@@ -25,6 +25,7 @@ function DetailSheet({ subject, ...props }: CircleSheetProps & { subject: SheetS
       return (
         <Sheet visible title="Terms" onClose={props.onClose}>
           <TermsCard view={props.view} />
+          <TrustWarning />
           <CircleRules />
         </Sheet>
       );

@@ -30,10 +30,10 @@ export function RoundPot({ view, round, payouts = [] }: RoundPotProps) {
       {column.release ? (
         <DetailRow label="Paid out" value={formatNaira(column.paidOutKobo)} />
       ) : (
-        <DetailRow
-          label="Paid in"
-          value={`${formatNaira(paidInKobo)} of ${formatNaira(potKoboOf(circle))}`}
-        />
+        <>
+          <DetailRow label="Full pot" value={formatNaira(potKoboOf(circle))} />
+          <DetailRow label="Paid in" value={formatNaira(paidInKobo)} />
+        </>
       )}
       {column.release && owedKobo > 0 && (
         <DetailRow

@@ -24,6 +24,7 @@ import {
   latenessWords,
   LOOK_WORDS,
   momentWords,
+  unbroken,
   weekdayWords,
 } from '@/utils/circles/words';
 import { formatDay } from '@/utils/dates';
@@ -65,7 +66,8 @@ function MemberRow({
   const remindable = look === 'late' && member !== view.me;
 
   function words() {
-    const collected = roundAt(view, position).paidOutKobo > 0 ? ' · has collected' : '';
+    const collected =
+      roundAt(view, position).paidOutKobo > 0 ? ` · ${unbroken('has collected')}` : '';
     if (look === 'late') return latenessWords(dueDate, view.today) + collected;
     if (look === 'due') return `Due ${dueWords(dueDate, view.today)}${collected}`;
     if (!paidAt) return LOOK_WORDS[look];
