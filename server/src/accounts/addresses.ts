@@ -1,10 +1,10 @@
-import type { CodeChannel } from '@zagaye/contract';
+import { type CodeChannel, PIN_RULES } from '@zagaye/contract';
 import { type Allowance, spendAllowance } from '../platform/allowance';
 import type { Caller, Context, Tx } from '../platform/context';
 import { transaction, violatesUnique } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import { type CodeScope, redeemCode, sendCode } from './codes';
-import { readUser, updateUser } from './me';
+import { presentUser, readUser, updateUser } from './me';
 import { checkPin } from './pin';
 import { endEverySession, endOtherSessions } from './sessions';
 import { ONE_ACCOUNT_A_NUMBER } from './tables';
@@ -29,7 +29,16 @@ export async function sendCodeToNewAddress(
   userId: string,
   { channel, to, pin }: { channel: CodeChannel; to: string; pin: string },
 ) {
-  if (to === (await readUser(ctx, userId)).phone) {
+  const user = presentUser(ctx, await readUser(ctx, userId));
+  // A SIM thief who has reset the PIN must not also cut off the owner's way back in.
+  if (user.paymentsPausedUntil) {
+    throw new Refusal(
+      'wrong_state',
+      `You can't change this for ${PIN_RULES.resetPauseHours} hours after a PIN reset.`,
+      { until: user.paymentsPausedUntil },
+    );
+  }
+  if (to === user.phone) {
     throw new Refusal('invalid_input', 'That is already your number.', { field: 'phone' });
   }
   await checkPin(ctx, userId, pin);

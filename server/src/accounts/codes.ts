@@ -104,7 +104,7 @@ const wrongCode = (triesLeft: number) =>
     'wrong_code',
     triesLeft > 0
       ? "That code isn't right. Check it and try again."
-      : 'That code has expired or was tried too often. Ask for a new one.',
+      : 'That code has expired or is used up. Ask for a new one.',
     { field: 'code', triesLeft },
   );
 

@@ -136,15 +136,19 @@ export async function applyVerdict(
   return outcome;
 }
 
+export const tellOfFailure = (tx: Tx, userId: string, body: string) =>
+  notify(tx, [userId], { title: "We couldn't verify your details", body, link: 'verification' });
+
 /** For a verdict that comes after the user has stopped waiting: a notice tells them. */
 export async function applyLateVerdict(ctx: Context, reference: string, verdict: IdentityVerdict) {
   await applyVerdict(ctx, reference, verdict, async (tx, userId, { tier, refusal }) => {
-    const tell = (title: string, body: string) =>
-      notify(tx, [userId], { title, body, link: 'verification' });
     if (tier) {
-      const limit = formatNaira(TIER_LIMITS[tier].perPaymentKobo);
-      await tell(`You're verified at Tier ${tier}`, `You can send up to ${limit} at a time.`);
+      await notify(tx, [userId], {
+        title: `You're verified at Tier ${tier}`,
+        body: `You can send up to ${formatNaira(TIER_LIMITS[tier].perPaymentKobo)} at a time.`,
+        link: 'verification',
+      });
     }
-    if (refusal) await tell("We couldn't verify your details", refusal.message);
+    if (refusal) await tellOfFailure(tx, userId, refusal.message);
   });
 }

@@ -1,6 +1,7 @@
 import {
   after,
   type CheckedInput,
+  DAY_MS,
   lagosDay,
   MINUTE_MS,
   type profileRoutes,
@@ -10,14 +11,15 @@ import {
 import { and, eq, inArray, isNotNull, lte } from 'drizzle-orm';
 import { type Allowance, spendAllowance } from '../platform/allowance';
 import type { Context } from '../platform/context';
+import { transaction } from '../platform/database';
 import { keyedHash } from '../platform/keyed-hash';
 import { newReference } from '../platform/reference';
 import { orUnavailable, Refusal } from '../platform/refusal';
 import type { Sweep } from '../platform/sweeps';
 import type { IdentityRegistry } from '../ports/identity';
 import { findIdentity, hashBirth } from './identity';
-import { identityChecks } from './tables';
-import { ANOTHER_BVN, applyLateVerdict, applyVerdict } from './verdicts';
+import { type IdentityCheck, identityChecks } from './tables';
+import { ANOTHER_BVN, applyLateVerdict, applyVerdict, tellOfFailure } from './verdicts';
 
 type Details = CheckedInput<typeof profileRoutes.verifyIdentity>;
 type Question = Omit<Parameters<IdentityRegistry['check']>[0], 'reference'>;
@@ -29,7 +31,9 @@ const TRIES: Allowance = {
   message: `You can try to verify ${VERIFICATION_TRIES_PER_DAY} times a day. Try again tomorrow.`,
 };
 const UNAVAILABLE = 'The verification service is unavailable. Try again in a few minutes.';
+const UNANSWERED = 'The verification service gave no answer. Send your details again.';
 const ASK_AGAIN_MS = MINUTE_MS;
+const GIVE_UP_MS = DAY_MS;
 const SWEEP_BATCH = 20;
 
 export async function readVerification(ctx: Context, userId: string): Promise<Verification> {
@@ -109,13 +113,21 @@ export async function verifyIdentity(ctx: Context, userId: string, details: Deta
   return { status: questions.length > 0 ? status : 'verified', tier };
 }
 
-async function askAgain(ctx: Context, reference: string) {
+/** A check that the registry lost, or has sat on for too long, ends so that its user can try again. */
+async function askAgain(ctx: Context, { reference, createdAt }: IdentityCheck) {
   const verdict = await ctx.identity.findCheck(reference);
-  if (verdict) return applyLateVerdict(ctx, reference, verdict);
-  await ctx.db
-    .update(identityChecks)
-    .set({ askAgainAt: null, problem: UNAVAILABLE })
-    .where(eq(identityChecks.reference, reference));
+  const isOverdue =
+    verdict?.status === 'pending' && after(createdAt, GIVE_UP_MS) <= ctx.clock.now();
+  if (verdict && !isOverdue) return applyLateVerdict(ctx, reference, verdict);
+
+  await transaction(ctx, async (tx) => {
+    const [abandoned] = await tx.db
+      .update(identityChecks)
+      .set({ askAgainAt: null, problem: UNANSWERED })
+      .where(and(eq(identityChecks.reference, reference), isNotNull(identityChecks.askAgainAt)))
+      .returning();
+    if (abandoned) await tellOfFailure(tx, abandoned.userId, UNANSWERED);
+  });
 }
 
 /** Finds the verdicts whose webhook was lost. */
@@ -133,12 +145,12 @@ export const followPendingChecks: Sweep = {
       .update(identityChecks)
       .set({ askAgainAt: after(now, ASK_AGAIN_MS) })
       .where(inArray(identityChecks.reference, due))
-      .returning({ reference: identityChecks.reference });
+      .returning();
 
     await Promise.all(
-      claimed.map(({ reference }) =>
-        askAgain(ctx, reference).catch((err) =>
-          ctx.log.warn({ err, reference }, 'could not follow an identity check'),
+      claimed.map((check) =>
+        askAgain(ctx, check).catch((err) =>
+          ctx.log.warn({ err, reference: check.reference }, 'could not follow an identity check'),
         ),
       ),
     );

@@ -64,3 +64,17 @@ test('a reset pauses sending for 24 hours, but not receiving', async () => {
   expect((await ada.call(routes.getMe)).paymentsPausedUntil).toBeNull();
   expect((await ada.pay({ ...to(bayo.id), pin })).state).toBe('succeeded');
 });
+
+test('whoever reset the PIN cannot move the account for 24 hours', async () => {
+  const ada = await world.signUp({ tier: 0 });
+  await ada.call(routes.requestPinReset);
+  await ada.call(routes.resetPin, { code: await world.code(ada.phone), pin });
+  const moves = async () => [
+    await ada.attempt(routes.requestPhoneCode, { phone: world.newPhone(), pin }),
+    await ada.attempt(routes.requestEmailCode, { email: 'new@example.com', pin }),
+  ];
+
+  expect(tally(await moves())).toEqual({ wrong_state: 2 });
+  await world.advance(24 * HOUR);
+  expect(tally(await moves())).toEqual({ ok: 2 });
+});

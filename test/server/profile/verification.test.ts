@@ -1,5 +1,5 @@
 import { routes } from '@zagaye/contract';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { identities, identityChecks } from '../../../server/src/profile/tables';
 import { type Member, useWorld } from '../../support/server';
 import { DAY, inParallel, MINUTE, tally } from '../accounts/steps';
@@ -148,6 +148,22 @@ describe('a pending check', () => {
     expect((await verify(ada, { nin: ada.nin })).body).toEqual({ status: 'pending', tier: 0 });
     await world.advance(2 * MINUTE);
     expect(await tierOf(ada)).toBe(2);
+  });
+
+  test('is given up after a day, so that its user can try again', async () => {
+    const ada = await unverified();
+    vi.spyOn(world.ctx.identity, 'check').mockResolvedValueOnce({ status: 'pending' });
+    const findCheck = vi
+      .spyOn(world.ctx.identity, 'findCheck')
+      .mockResolvedValue({ status: 'pending' });
+    await verify(ada);
+    await world.advance(DAY - 5 * MINUTE);
+    expect((await ada.call(routes.getVerification)).status).toBe('pending');
+    await world.advance(5 * MINUTE);
+    findCheck.mockRestore();
+
+    expect(await noticeTitles(ada)).toEqual(["We couldn't verify your details"]);
+    expect((await verify(ada)).body).toEqual({ status: 'verified', tier: 1 });
   });
 
   test('that ends in a mismatch says so', async () => {
