@@ -1,15 +1,17 @@
 import { SECOND_MS } from '@zagaye/contract';
 import { useEffect, useState } from 'react';
-import { useController, type Control, type FieldPath } from 'react-hook-form';
-import { Button, CodeField, Stack, useToast } from '@/components/ui';
+import { useController, type FieldPath, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Button, CodeField, Stack, Text, useToast } from '@/components/ui';
+import { useStyles, type Theme } from '@/theme';
 import { errorText } from '@/utils/errors';
 
 // A number gets few codes an hour, so impatient taps must not use them up.
 const RESEND_WAIT_SECONDS = 30;
 
 interface CodeEntryProps<Values extends { code: string }, Checked> {
-  /** Of a form with a `code` field. */
-  control: Control<Values, unknown, Checked>;
+  /** A form with a `code` field. */
+  form: Pick<UseFormReturn<Values, unknown, Checked>, 'control' | 'resetField'>;
   /** Called when the last digit arrives. */
   onComplete?: () => void;
   onResend: () => Promise<unknown>;
@@ -17,12 +19,14 @@ interface CodeEntryProps<Values extends { code: string }, Checked> {
 
 /** The boxes for a code that has just been sent, and the way to ask for another. */
 export function CodeEntry<Values extends { code: string }, Checked>({
-  control,
+  form: { control, resetField },
   onComplete,
   onResend,
 }: CodeEntryProps<Values, Checked>) {
+  const styles = useStyles(createStyles);
   const toast = useToast();
-  const { field, fieldState } = useController({ control, name: 'code' as FieldPath<Values> });
+  const name = 'code' as FieldPath<Values>;
+  const { field, fieldState } = useController({ control, name });
   const [wait, setWait] = useState(RESEND_WAIT_SECONDS);
   const [sending, setSending] = useState(false);
 
@@ -37,7 +41,7 @@ export function CodeEntry<Values extends { code: string }, Checked>({
     setSending(true);
     try {
       await onResend();
-      field.onChange('');
+      resetField(name);
       setWait(RESEND_WAIT_SECONDS);
       toast.success('We sent a new code.');
     } catch (thrown) {
@@ -56,14 +60,22 @@ export function CodeEntry<Values extends { code: string }, Checked>({
         error={fieldState.error?.message}
         autoFocus
       />
-      <Button
-        small
-        variant="ghost"
-        label={waiting ? `Send a new code in ${wait}s` : 'Send a new code'}
-        disabled={waiting}
-        busy={sending}
-        onPress={() => void resend()}
-      />
+      {waiting ? (
+        <Text variant="subhead" tone="secondary" align="center" style={styles.wait}>
+          You can ask for a new code in {wait}s
+        </Text>
+      ) : (
+        <Button
+          small
+          variant="ghost"
+          label="Send a new code"
+          busy={sending}
+          onPress={() => void resend()}
+        />
+      )}
     </Stack>
   );
 }
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({ wait: { paddingVertical: spacing.md } });

@@ -24,7 +24,7 @@ export function CodeStep({ onSubmit, onResend, children, ...step }: CodeStepProp
       problem={form.problem}
       footer={<Button {...form.button('Continue')} />}
     >
-      <CodeEntry control={form.control} onComplete={form.submit} onResend={onResend} />
+      <CodeEntry form={form} onComplete={form.submit} onResend={onResend} />
       {children}
     </StepScreen>
   );

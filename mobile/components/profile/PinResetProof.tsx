@@ -49,7 +49,7 @@ export function PinResetProof({
       problem={form.problem}
       footer={<Button {...form.button('Reset PIN')} />}
     >
-      <CodeEntry control={form.control} onResend={resend} />
+      <CodeEntry form={form} onResend={resend} />
       <FormTextField control={form.control} {...BVN_FIELD} />
       <FormDateField control={form.control} {...birthField(now)} />
     </StepScreen>

@@ -2,6 +2,7 @@ import { IdentityDetails, type Verification } from '@zagaye/contract';
 import { z } from 'zod';
 import { Banner, Button, FormDateField, FormTextField, SectionLabel, Text } from '@/components/ui';
 import { useNow } from '@/hooks';
+import { useDiscardGuard } from '@/hooks/forms';
 import { useServerForm } from '@/hooks/profile/useServerForm';
 import { useVerifyIdentityMutation } from '@/store/profile/api';
 import { birthField, BVN_FIELD, NIN_FIELD } from './identity-fields';
@@ -48,6 +49,7 @@ export function VerificationForm({ verification, onAccepted }: VerificationFormP
       await onAccepted();
     },
   );
+  useDiscardGuard(form.isDirty);
 
   return (
     <StepScreen

@@ -1,6 +1,7 @@
 import type { Verification } from '@zagaye/contract';
-import { Button, Header, IconDisc, Screen, Stack, Text } from '@/components/ui';
+import { Button, Header, Screen } from '@/components/ui';
 import { IdentityCard } from './IdentityCard';
+import { Outcome } from './Outcome';
 import { TierCard } from './TierCard';
 
 const CHECKING = {
@@ -27,7 +28,6 @@ interface VerificationResultProps {
 
 export function VerificationResult({ verification, onDone, onAddNin }: VerificationResultProps) {
   const { status, tier } = verification;
-  const { icon, tone, heading, message } = status === 'pending' ? CHECKING : VERIFIED;
   return (
     <Screen
       scroll
@@ -41,17 +41,9 @@ export function VerificationResult({ verification, onDone, onAddNin }: Verificat
         </>
       }
     >
-      <Stack align="center" gap="sm" aria-live="polite">
-        <IconDisc icon={icon} tone={tone} size="xl" />
-        <Text role="heading" aria-level={2} variant="title" align="center">
-          {heading}
-        </Text>
-        <Text variant="subhead" tone="secondary" align="center">
-          {message}
-        </Text>
-      </Stack>
+      <Outcome {...(status === 'pending' ? CHECKING : VERIFIED)} />
       <IdentityCard verification={verification} />
-      {tier !== 0 && <TierCard tier={tier} current />}
+      <TierCard tier={tier || 1} current={tier > 0} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { IconDisc, Logo, Row, Stack, Text } from '@/components/ui';
 const USES = [
   { icon: 'chatbubbles-outline', text: 'Chat with family, friends and customers' },
   { icon: 'storefront-outline', text: 'Sell, buy and get paid inside the chat' },
-  { icon: 'sync-outline', text: 'Run an ajo where all see who has paid' },
+  { icon: 'sync-outline', text: 'Save in an ajo and see who has paid' },
 ] as const;
 
 // On a shorter screen, the list would push the phone field out of sight.

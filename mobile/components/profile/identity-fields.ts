@@ -7,7 +7,7 @@ export const BVN_FIELD = {
   ...ID_NUMBER,
   name: 'bvn',
   label: 'BVN',
-  hint: 'To see it, dial *565*0# on the line your bank knows.',
+  hint: 'Forgot it? Dial *565*0# on your bank line.',
 } as const;
 
 export const NIN_FIELD = {

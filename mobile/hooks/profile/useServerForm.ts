@@ -9,11 +9,15 @@ export function useServerForm<Typed extends FieldValues, Checked>(
   defaultValues: NoInfer<DefaultValues<Typed>>,
   send: (values: Checked) => unknown,
 ) {
-  const { control, handleSubmit, setError, formState } = useForm<Typed, unknown, Checked>({
+  const { control, handleSubmit, resetField, setError, formState } = useForm<
+    Typed,
+    unknown,
+    Checked
+  >({
     resolver: zodResolver(schema),
     defaultValues,
   });
-  const { errors, isSubmitting } = formState;
+  const { errors, isDirty, isSubmitting } = formState;
 
   const checkAndSend = handleSubmit(async (values) => {
     try {
@@ -28,7 +32,9 @@ export function useServerForm<Typed extends FieldValues, Checked>(
 
   return {
     control,
+    resetField,
     submit,
+    isDirty,
     /** A failure that is no field's fault. */
     problem: errors.root?.message,
     /** The props of the form's button, which offers to try again after no answer. */

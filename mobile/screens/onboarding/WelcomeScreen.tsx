@@ -31,7 +31,7 @@ export function WelcomeScreen({ navigation }: OnboardingProps<'Welcome'>) {
         control={form.control}
         name="phone"
         label="Phone number"
-        hint="We’ll send a code to sign you up or sign you in."
+        hint="We’ll send a code to sign up or sign in."
         onSubmitEditing={form.submit}
       />
     </Screen>

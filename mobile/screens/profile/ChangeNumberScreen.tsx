@@ -11,12 +11,10 @@ import { useChangePhoneMutation, useRequestPhoneCodeMutation } from '@/store/pro
 const TITLE = 'Change number';
 
 const numberOtherThan = (current: string) =>
-  routes.changePhone.input
-    .pick({ phone: true })
-    .refine(({ phone }) => phone !== current, {
-      path: ['phone'],
-      message: 'That is already your number.',
-    });
+  routes.changePhone.input.pick({ phone: true }).refine(({ phone }) => phone !== current, {
+    path: ['phone'],
+    message: 'That is already your number.',
+  });
 
 export function ChangeNumberScreen({ navigation }: ScreenProps<'ChangeNumber'>) {
   const me = useMe();

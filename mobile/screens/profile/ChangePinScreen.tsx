@@ -2,15 +2,19 @@ import { useState } from 'react';
 import { NewPinPrompt } from '@/components/profile/NewPinPrompt';
 import { PinPrompt } from '@/components/profile/PinPrompt';
 import { StepScreen } from '@/components/profile/StepScreen';
-import { useToast } from '@/components/ui';
+import { Banner, useToast } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useSetPinMutation, useUnlockMutation } from '@/store/profile/api';
+import { errorText, isOutcomeUnknown } from '@/utils/errors';
+
+const UNCONFIRMED = 'We couldn’t confirm the change. If your old PIN is refused, use the new one.';
 
 export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
   const toast = useToast();
   const [unlock] = useUnlockMutation();
   const [setPin] = useSetPinMutation();
   const [currentPin, setCurrentPin] = useState<string>();
+  const [problem, setProblem] = useState<string>();
 
   // Unlocking an open session checks the PIN, so a wrong one is caught before the new one is typed.
   async function check(pin: string) {
@@ -19,7 +23,12 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
   }
 
   async function change(pin: string) {
-    await setPin({ pin, currentPin }).unwrap();
+    const { error } = await setPin({ pin, currentPin });
+    if (error) {
+      // The change may have gone through, and then sending the old PIN again would cost a try.
+      setCurrentPin(undefined);
+      return setProblem(isOutcomeUnknown(error) ? UNCONFIRMED : errorText(error));
+    }
     toast.success('Your PIN was changed.');
     navigation.goBack();
   }
@@ -45,6 +54,8 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
           onForgot={() => navigation.replace('ForgotPin')}
         />
       }
-    />
+    >
+      {problem ? <Banner tone="late" message={problem} /> : null}
+    </StepScreen>
   );
 }

@@ -1,17 +1,7 @@
 import { useState, type ComponentProps } from 'react';
 import { PinSheet } from '@/components/profile';
-import {
-  Button,
-  Card,
-  Header,
-  Icon,
-  IconDisc,
-  QueryState,
-  Row,
-  Screen,
-  Stack,
-  Text,
-} from '@/components/ui';
+import { Outcome } from '@/components/profile/Outcome';
+import { Button, Card, Header, Icon, QueryState, Row, Screen, Stack, Text } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppDispatch } from '@/store/hooks';
 import { useDeleteMeMutation, useGetDeletionBlockersQuery } from '@/store/profile/api';
@@ -94,15 +84,7 @@ function Explanation({
 }) {
   return (
     <>
-      <Stack align="center" gap="sm">
-        <IconDisc icon="trash-outline" tone="late" size="xl" />
-        <Text role="heading" aria-level={2} variant="title" align="center">
-          {heading}
-        </Text>
-        <Text variant="subhead" tone="secondary" align="center">
-          {message}
-        </Text>
-      </Stack>
+      <Outcome icon="trash-outline" tone="late" heading={heading} message={message} />
       <Card>
         <Stack role="list" gap="md">
           {points.map(({ text, name, tone = 'secondary' }, index) => (

@@ -31,7 +31,7 @@ export function FeesAndLimitsScreen({ navigation }: ScreenProps<'FeesAndLimits'>
         <DetailRow label="Sending on Zagaye" value="Free" />
         <DetailRow label="Circle payments" value="Free" />
         <DetailRow label="Withdrawing" value="Free" />
-        <DetailRow label="Adding money" value={`₦0–${formatNaira(MAX_FUNDING_FEE_KOBO)}`} />
+        <DetailRow label="Adding money" value={`Up to ${formatNaira(MAX_FUNDING_FEE_KOBO)}`} />
         <Divider />
         <DetailRow label="Sales and room fees" value={`${SERVICE_FEE.basisPoints / 100}%`} />
         <Text variant="footnote" tone="secondary">

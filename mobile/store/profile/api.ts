@@ -9,15 +9,15 @@ export const profileApi = api
       requestCode: mutation(build, routes.requestCode),
       verifyCode: mutation(build, routes.verifyCode),
       unlock: mutation(build, routes.unlock),
-      // Reading the account again also moves sign-up on when a reply was lost.
+      // Reading the account again shows a change whose reply was lost.
       updateMe: mutation(build, routes.updateMe, { invalidatesTags: ['Me'] }),
       setPin: mutation(build, routes.setPin, { invalidatesTags: ['Me'] }),
       requestPinReset: mutation(build, routes.requestPinReset),
       resetPin: mutation(build, routes.resetPin),
       requestPhoneCode: mutation(build, routes.requestPhoneCode),
-      changePhone: mutation(build, routes.changePhone),
+      changePhone: mutation(build, routes.changePhone, { invalidatesTags: ['Me'] }),
       requestEmailCode: mutation(build, routes.requestEmailCode),
-      saveEmail: mutation(build, routes.saveEmail),
+      saveEmail: mutation(build, routes.saveEmail, { invalidatesTags: ['Me'] }),
       removeEmail: mutation(build, routes.removeEmail),
       getVerification: query(build, routes.getVerification, { providesTags: ['Verification'] }),
       verifyIdentity: mutation(build, routes.verifyIdentity, {
