@@ -51,7 +51,7 @@ function ChooseItems({
 }: MakeOrderSheetProps & { shopId: string }) {
   const basket = useBasket(shopId, visible);
   const [pricing, setPricing] = useState(false);
-  const { place, error } = usePlaceOrder(() => {
+  const { place } = usePlaceOrder(() => {
     setPricing(false);
     basket.reset();
     onClose();
@@ -81,8 +81,10 @@ function ChooseItems({
       {pricing && (
         <AgreePricesSheet
           lines={basket.lines}
-          error={error}
-          onSend={(lines) => place({ shopId, buyerId: buyer.id, lines })}
+          onSend={async (lines) => {
+            const failure = await place({ shopId, buyerId: buyer.id, lines });
+            if (failure) throw failure;
+          }}
           onClose={() => setPricing(false)}
         />
       )}

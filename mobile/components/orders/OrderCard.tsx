@@ -1,6 +1,6 @@
 import { orderName, type Order } from '@zagaye/contract';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Pill, Row, Spinner, Text, Touchable } from '@/components/ui';
+import { Button, Card, Icon, Pill, Row, Spinner, Text, Touchable } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { useGetOrderQuery } from '@/store/orders/api';
 import { useStyles, useTheme, type Theme } from '@/theme';
@@ -54,7 +54,10 @@ function LiveCard({ order }: { order: Order }) {
           onPress={() => navigation.navigate('Order', { orderId: order.id })}
         >
           <Row justify="space-between" style={styles.heading} aria-live="polite">
-            <Text variant="headline">{orderName(order)}</Text>
+            <Row gap="xxs">
+              <Text variant="headline">{orderName(order)}</Text>
+              <Icon name="chevron-forward" size="xs" tone="secondary" />
+            </Row>
             <Pill {...statusOf(order)} />
           </Row>
           <OrderLines lines={order.lines} limit={LINES_SHOWN} />

@@ -21,7 +21,7 @@ import { useBasket, usePlaceOrder } from '@/hooks/orders';
 import { useAppSelector } from '@/store/hooks';
 import { useGetShopQuery } from '@/store/market';
 import { selectLastAddress } from '@/store/orders/last-address';
-import { errorText } from '@/utils/errors';
+import { errorText, isOutcomeUnknown } from '@/utils/errors';
 import { Catalogue } from './catalogue/Catalogue';
 import { AddressSheet } from './sheets/AddressSheet';
 import { countItems } from './wording';
@@ -50,7 +50,7 @@ function Checkout({ shopId, visible, onClose, firstItemId }: ShopSheetProps) {
   const lastAddress = useAppSelector(selectLastAddress);
   const [deliverTo, setDeliverTo] = useState<DeliveryAddress | null>(null);
   const [editingAddress, setEditingAddress] = useState(false);
-  const { place, busy, error } = usePlaceOrder(() => {
+  const { place, busy, error, forgetError } = usePlaceOrder(() => {
     basket.reset();
     onClose();
   });
@@ -86,14 +86,21 @@ function Checkout({ shopId, visible, onClose, firstItemId }: ShopSheetProps) {
       )}
       <DetailRow strong label={countItems(lines)} value={formatNaira(basket.totalKobo)} />
       {failure}
-      <Button label="Place order" busy={busy} onPress={() => place({ shopId, lines, deliverTo })} />
+      <Button
+        label={error && isOutcomeUnknown(error) ? 'Try again' : 'Place order'}
+        busy={busy}
+        onPress={() => place({ shopId, lines, deliverTo })}
+      />
     </>
   );
 
   return (
     <Sheet
       visible={visible}
-      onClose={onClose}
+      onClose={() => {
+        if (error) forgetError();
+        onClose();
+      }}
       scroll={false}
       title={shop?.name ?? 'Shop'}
       subtitle={shop && describeCompletedOrders(shop.completedOrders)}

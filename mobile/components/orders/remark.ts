@@ -62,7 +62,13 @@ export function remarkOn(order: Order, party: OrderParty): Remark | null {
     return say(
       'neutral',
       'The seller has not set a delivery charge yet. Agree it before you pay.',
-      `To ${order.deliverTo?.address}, near ${order.deliverTo?.landmark}.`,
+      'Set the delivery charge before the buyer pays.',
+    );
+  }
+  if (party === 'buyer' && (last === 'placed_by_seller' || last === 'won')) {
+    return say(
+      'neutral',
+      'This is for pickup. Until you pay, you can choose delivery in its details.',
     );
   }
   if (order.state === 'shipped' && order.shippingNote)

@@ -8,6 +8,7 @@ import {
   type OrderState,
 } from '@zagaye/contract';
 import type { StatusTone } from '@/theme';
+import { counted } from '@/utils/words';
 
 interface Status {
   label: string;
@@ -71,10 +72,11 @@ export const actionLabel = (order: Order, action: OrderAction): string =>
 export const otherSideOf = (order: Order, party: OrderParty) =>
   party === 'buyer' ? order.shopName : order.buyer.displayName;
 
-export function countItems(lines: { qty: number }[]) {
-  const count = lines.reduce((sum, { qty }) => sum + qty, 0);
-  return count === 1 ? '1 item' : `${count.toLocaleString('en')} items`;
-}
+export const countItems = (lines: { qty: number }[]) =>
+  counted(
+    lines.reduce((sum, { qty }) => sum + qty, 0),
+    'item',
+  );
 
 /** An amount as it stands in a field that draws its own ₦. */
 export const amountText = (kobo: number) => formatNaira(kobo).replace('₦', '');

@@ -1,5 +1,7 @@
 import { lagosDay } from '@zagaye/contract';
+import { StyleSheet } from 'react-native';
 import { DateField, IconButton, Row, SegmentedControl, Stack, Text } from '@/components/ui';
+import { useStyles, type Theme } from '@/theme';
 import { describePeriod, periodAfter, periodAround, periodBefore, type Period } from './periods';
 
 const SPANS = [
@@ -16,6 +18,7 @@ interface PeriodPickerProps {
 }
 
 export function PeriodPicker({ period, now, onChange }: PeriodPickerProps) {
+  const styles = useStyles(createStyles);
   const today = lagosDay(now);
   return (
     <Stack gap="xs">
@@ -26,8 +29,8 @@ export function PeriodPicker({ period, now, onChange }: PeriodPickerProps) {
         onChange={(span) => onChange(periodAround(span, today))}
       />
       {period.span === 'dates' ? (
-        <Row align="flex-start">
-          <Stack fill>
+        <Row style={styles.dates}>
+          <Stack style={styles.date}>
             <DateField
               label="From"
               value={period.from}
@@ -35,7 +38,7 @@ export function PeriodPicker({ period, now, onChange }: PeriodPickerProps) {
               onChange={(from) => onChange({ ...period, from })}
             />
           </Stack>
-          <Stack fill>
+          <Stack style={styles.date}>
             <DateField
               label="To"
               value={period.to}
@@ -68,3 +71,9 @@ export function PeriodPicker({ period, now, onChange }: PeriodPickerProps) {
     </Stack>
   );
 }
+
+const createStyles = ({ spacing, sizes }: Theme) =>
+  StyleSheet.create({
+    dates: { flexWrap: 'wrap', paddingTop: spacing.sm },
+    date: { flexGrow: 1, flexBasis: sizes.control * 3 },
+  });

@@ -12,8 +12,8 @@ import {
 } from '@/components/ui';
 import { useTheme } from '@/theme';
 import { formatRelativeDay } from '@/utils/dates';
+import { counted } from '@/utils/words';
 import { DayBars } from './DayBars';
-import { countSales } from './periods';
 
 const LIST_DAYS_UP_TO = 31;
 
@@ -54,7 +54,7 @@ export function TakingsReport({ summary, now, onPickDay }: TakingsReportProps) {
 
       <Card label="Figures">
         <DetailRow
-          label={`Gross, from ${countSales(summary)}`}
+          label={`Gross, from ${counted(summary.count, 'sale')}`}
           value={formatNaira(summary.grossKobo)}
         />
         <DetailRow label="Service fees" value={formatNaira(-summary.feeKobo)} />
@@ -94,7 +94,7 @@ export function TakingsReport({ summary, now, onPickDay }: TakingsReportProps) {
                 key={figures.day}
                 chevron
                 title={formatRelativeDay(figures.day, now)}
-                subtitle={countSales(figures)}
+                subtitle={counted(figures.count, 'sale')}
                 trailing={<Text variant="headline">{formatNaira(figures.netKobo)}</Text>}
                 onPress={() => onPickDay(figures.day)}
               />

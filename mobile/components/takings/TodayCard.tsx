@@ -4,12 +4,15 @@ import { Card, Icon, Row, Stack, Text } from '@/components/ui';
 import { useAppNavigation, useNow } from '@/hooks';
 import { useGetSalesSummaryQuery } from '@/store/orders/api';
 import { useStyles, useTheme, type Theme } from '@/theme';
+import { counted } from '@/utils/words';
 import { DayBars } from './DayBars';
-import { countSales, periodAround } from './periods';
+import { periodAround } from './periods';
 
 const describeDay = (day: SalesFigures) =>
   [
-    day.count > 0 ? `${countSales(day)} · ${formatNaira(day.feeKobo)} in fees` : 'No sales yet',
+    day.count > 0
+      ? `${counted(day.count, 'sale')} · ${formatNaira(day.feeKobo)} in fees`
+      : 'No sales yet',
     ...(day.refundedKobo > 0 ? [`${formatNaira(day.refundedKobo)} refunded`] : []),
   ].join('\n');
 

@@ -1,4 +1,4 @@
-import { addLagosDays, lagosDay, type SalesFigures } from '@zagaye/contract';
+import { addLagosDays, lagosDay } from '@zagaye/contract';
 import { formatDay, formatRelativeDay } from '@/utils/dates';
 
 /** A run of Lagos days, both ends included. */
@@ -28,6 +28,3 @@ export function describePeriod({ span, from, to }: Period, now: Date) {
   if (span === 'month') return formatDay(from, 'MMMM yyyy');
   return to === lagosDay(now) ? 'Last 7 days' : `${formatDay(from, 'd MMM')} – ${formatDay(to)}`;
 }
-
-export const countSales = ({ count }: SalesFigures) =>
-  count === 1 ? '1 sale' : `${count.toLocaleString('en')} sales`;

@@ -12,9 +12,10 @@ import { useAppNavigation } from '../useAppNavigation';
 export function usePlaceOrder(onPlaced: () => void) {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const [send, { isLoading, error }] = usePlaceOrderMutation();
+  const [send, { isLoading, error, reset }] = usePlaceOrderMutation();
   const attempt = useRef<{ details: string; clientId: string }>(undefined);
 
+  /** Gives the failure, if there was one. */
   async function place(request: Omit<NewOrder, 'clientId'>) {
     const details = JSON.stringify(request);
     if (attempt.current?.details !== details) attempt.current = { details, clientId: randomUUID() };
@@ -22,7 +23,7 @@ export function usePlaceOrder(onPlaced: () => void) {
     const reply = await send({ ...request, clientId: attempt.current.clientId });
     if (!reply.data) {
       if (!isOutcomeUnknown(reply.error)) dispatch(stockChanged(request.shopId));
-      return;
+      return reply.error;
     }
     attempt.current = undefined;
     haptics.success();
@@ -30,5 +31,5 @@ export function usePlaceOrder(onPlaced: () => void) {
     navigation.navigate('Conversation', { conversationId: reply.data.conversationId });
   }
 
-  return { place, busy: isLoading, error };
+  return { place, busy: isLoading, error, forgetError: reset };
 }

@@ -28,7 +28,7 @@ const NOTICES: Partial<Record<Occasion, Wording>> = {
     buyer: [`${order} comes to ${total}`, `${shop} set the delivery charge. You can pay now.`],
   }),
   paid: ({ order, buyer, total, fee, net }) => ({
-    seller: [`${net} received for ${order}`, `${buyer} paid ${total}. The service fee was ${fee}.`],
+    seller: [`${order}: ${net} received`, `${buyer} paid ${total}, less a ${fee} fee.`],
   }),
   still_unshipped: ({ order, buyer }) => ({
     seller: [`${order} is waiting to be shipped`, `${buyer} has paid. Ship it or refund it.`],
@@ -65,7 +65,7 @@ const NOTICES: Partial<Record<Occasion, Wording>> = {
     seller: [`The refund of ${order} failed`, 'No money left your wallet. You can try again.'],
   }),
   refunded: ({ order, shop, total }) => ({
-    buyer: [`${total} refunded for ${order}`, `${shop} sent it back to your wallet.`],
+    buyer: [`${order}: ${total} refunded`, `${shop} sent it back to your wallet.`],
   }),
   refund_reversed: ({ order, buyer, shop }) => ({
     buyer: [`The bank reversed the refund of ${order}`, `Ask ${shop} to send it again.`],

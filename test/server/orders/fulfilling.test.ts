@@ -2,7 +2,8 @@ import { routes } from '@zagaye/contract';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { orders } from '../../../server/src/orders/tables';
-import { DAYS, HOURS, noticesOf, openStall, paying, useAuditedWorld } from './stall';
+import { useAuditedWorld } from './audited-world';
+import { DAYS, HOURS, noticesOf, openStall, paying } from './stall';
 
 const world = useAuditedWorld();
 

@@ -2,7 +2,8 @@ import { after, DAY_MS, naira, routes } from '@zagaye/contract';
 import { expect, test } from 'vitest';
 import { placeHeldOrder } from '../../../server/src/orders/place';
 import { transaction } from '../../../server/src/platform/database';
-import { DAYS, openStall, paying, useAuditedWorld } from './stall';
+import { useAuditedWorld } from './audited-world';
+import { DAYS, openStall, paying } from './stall';
 
 const world = useAuditedWorld();
 

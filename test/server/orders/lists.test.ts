@@ -1,6 +1,7 @@
 import { naira, routes } from '@zagaye/contract';
 import { expect, test } from 'vitest';
-import { openStall, useAuditedWorld, YABA } from './stall';
+import { useAuditedWorld } from './audited-world';
+import { openStall, YABA } from './stall';
 
 const world = useAuditedWorld();
 const numbersOf = ({ items }: { items: { number: number }[] }) => items.map(({ number }) => number);

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { naira, routes } from '@zagaye/contract';
 import { expect, test } from 'vitest';
-import { HOURS, noticesOf, openStall, paying, useAuditedWorld, YABA } from './stall';
+import { useAuditedWorld } from './audited-world';
+import { HOURS, noticesOf, openStall, paying, YABA } from './stall';
 
 const world = useAuditedWorld();
 
@@ -22,7 +23,7 @@ test('the seller is paid at once, less the fee, and is told the order and the ne
   expect(heard).toMatchObject({ paymentId: payment.id, processing: null, version: 3 });
   expect(await seller.balance()).toBe(naira(9_850));
   expect(await stall.stock()).toBe(0);
-  expect(await noticesOf(seller)).toContain('₦9,850 received for Order #1');
+  expect(await noticesOf(seller)).toContain('Order #1: ₦9,850 received');
 });
 
 test('of 50 buyers who pay at once for the last unit, one is charged', async () => {

@@ -1,6 +1,7 @@
 import { naira, routes } from '@zagaye/contract';
 import { expect, test } from 'vitest';
-import { openStall, paying, useAuditedWorld, YABA } from './stall';
+import { useAuditedWorld } from './audited-world';
+import { openStall, paying, YABA } from './stall';
 
 const world = useAuditedWorld();
 

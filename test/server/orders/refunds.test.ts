@@ -1,6 +1,7 @@
 import { naira, routes } from '@zagaye/contract';
 import { expect, test } from 'vitest';
-import { DAYS, HOURS, noticesOf, openStall, useAuditedWorld } from './stall';
+import { useAuditedWorld } from './audited-world';
+import { DAYS, HOURS, noticesOf, openStall } from './stall';
 
 const world = useAuditedWorld();
 const WHOLE = { buyer: 50_000, seller: 0 };
@@ -18,7 +19,7 @@ test('the buyer gets ₦10,000, the seller gives ₦9,850, and the stock returns
   });
   expect(await stall.balances()).toEqual(WHOLE);
   expect(await stall.stock()).toBe(5);
-  expect(await noticesOf(buyer)).toContain('₦10,000 refunded for Order #1');
+  expect(await noticesOf(buyer)).toContain('Order #1: ₦10,000 refunded');
 });
 
 test('a double tap refunds once, whether its keys are the same or not', async () => {

@@ -1,21 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { naira, type NewOrder, type Order, routes } from '@zagaye/contract';
-import { afterEach, expect } from 'vitest';
-import { type Member, useWorld, type World } from '../../support/server';
+import type { Member, World } from '../../support/server';
 
 export const YABA = { address: '12 Herbert Macaulay Way', landmark: 'Yaba', phone: '08031234567' };
 export const HOURS = 3_600;
 export const DAYS = 24 * HOURS;
-
-/** A world whose books are audited after every test. */
-export function useAuditedWorld() {
-  const world = useWorld();
-  afterEach(async () => {
-    await world.advance(HOURS);
-    expect(await world.audit()).toEqual([]);
-  });
-  return world;
-}
 
 export const paying = (order: Order) =>
   ({ purpose: 'order', recipient: { orderId: order.id }, amountKobo: order.totalKobo }) as const;

@@ -1,6 +1,7 @@
 import { addLagosDays, lagosDay, naira, routes, startOfLagosDay } from '@zagaye/contract';
 import { expect, test } from 'vitest';
-import { openStall, paying, useAuditedWorld } from '../orders/stall';
+import { useAuditedWorld } from '../orders/audited-world';
+import { openStall, paying } from '../orders/stall';
 
 const world = useAuditedWorld();
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   agreedPrice,
   formatNaira,
@@ -8,9 +7,10 @@ import {
   typedNaira,
   type NewOrder,
 } from '@zagaye/contract';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Card, DetailRow, FormAmountField } from '@/components/ui';
+import { useServerForm } from '@/hooks/profile/useServerForm';
 import type { Basket } from '@/hooks/orders';
 import { FormSheet } from '../sheets/FormSheet';
 import { amountText } from '../wording';
@@ -19,24 +19,21 @@ const PricesByItem = z.record(z.string(), typedNaira.pipe(agreedPrice));
 
 interface AgreePricesSheetProps {
   lines: Basket['lines'];
-  error: unknown;
   onSend: (lines: NewOrder['lines']) => Promise<void>;
   onClose: () => void;
 }
 
 export function AgreePricesSheet({ lines, onSend, ...sheet }: AgreePricesSheetProps) {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(PricesByItem),
-    defaultValues: Object.fromEntries(lines.map((line) => [line.id, amountText(line.priceKobo)])),
-  });
-  const typed = useWatch({ control });
+  const form = useServerForm(
+    PricesByItem,
+    Object.fromEntries(lines.map((line) => [line.id, amountText(line.priceKobo)])),
+    (prices) => onSend(lines.map(({ id, qty }) => ({ itemId: id, qty, agreedKobo: prices[id] }))),
+  );
+  const typed = useWatch({ control: form.control });
   const totalKobo = linesTotalKobo(
     lines.map(({ id, qty }) => ({ qty, priceKobo: parseNaira(typed[id] ?? '').kobo ?? 0 })),
   );
   const feeKobo = serviceFeeKobo(totalKobo);
-  const submit = handleSubmit((prices) =>
-    onSend(lines.map(({ id, qty }) => ({ itemId: id, qty, agreedKobo: prices[id] }))),
-  );
 
   return (
     <FormSheet
@@ -44,15 +41,14 @@ export function AgreePricesSheet({ lines, onSend, ...sheet }: AgreePricesSheetPr
       title="Agreed prices"
       subtitle="For this order only. Your listed prices stay the same."
       submitLabel="Send order"
-      form={formState}
-      onSubmit={submit}
+      form={form}
     >
       {lines.map(({ id, title, qty, priceKobo }) => (
         <FormAmountField
           key={id}
-          control={control}
+          control={form.control}
           name={id}
-          label={qty === 1 ? title : `${title}, each of ${qty}`}
+          label={qty === 1 ? title : `${qty} × ${title}, each`}
           hint={`Listed at ${formatNaira(priceKobo)}`}
           selectTextOnFocus
         />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/components/media';
 import { PagedList } from '@/components/shell';
 import { EmptyState, Row, SearchField, Stack, Text, Touchable } from '@/components/ui';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useSearch } from '@/hooks/forms';
 import type { Basket } from '@/hooks/orders';
 import { useListShopItemsInfiniteQuery } from '@/store/market';
 import { itemsOf } from '@/store/pages';
@@ -26,9 +26,8 @@ interface CatalogueProps {
 
 export function Catalogue({ shopId, basket, firstItemId, emptyMessage }: CatalogueProps) {
   const styles = useStyles(createStyles);
-  const [typed, setTyped] = useState('');
   const [opened, setOpened] = useState<Item>();
-  const search = useDebounced(typed.trim()) || undefined;
+  const { search, field } = useSearch();
   const query = useListShopItemsInfiniteQuery({ id: shopId, search });
   const items = itemsOf(query.data);
   const firstIndex = items.findIndex(({ id }) => id === firstItemId);
@@ -55,9 +54,9 @@ export function Catalogue({ shopId, basket, firstItemId, emptyMessage }: Catalog
 
   return (
     <>
-      {(typed !== '' || search || items.length >= SEARCHABLE_FROM) && (
+      {(field.value !== '' || search || items.length >= SEARCHABLE_FROM) && (
         <View style={styles.row}>
-          <SearchField label="Search this shop" value={typed} onChangeText={setTyped} />
+          <SearchField label="Search this shop" {...field} />
         </View>
       )}
       <PagedList

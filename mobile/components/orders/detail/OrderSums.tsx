@@ -26,7 +26,7 @@ export function OrderSums({ order, party }: OrderSumsProps) {
       {showsShare && (
         <>
           <DetailRow
-            label={order.state === 'refunded' ? 'Fee, from Zagaye' : 'Service fee'}
+            label={order.state === 'refunded' ? 'Fee returned' : 'Service fee'}
             value={formatNaira(-order.feeKobo)}
           />
           {isPaidFor(order) ? (

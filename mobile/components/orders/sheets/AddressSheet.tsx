@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { DeliveryAddress, formatPhone } from '@zagaye/contract';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { FormPhoneField, FormTextField } from '@/components/ui';
+import { useServerForm } from '@/hooks/profile/useServerForm';
 import { useMe } from '@/hooks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { addressUsed, selectLastAddress } from '@/store/orders/last-address';
@@ -13,7 +12,6 @@ interface AddressSheetProps {
   current?: DeliveryAddress | null;
   onSave: (deliverTo: DeliveryAddress) => unknown;
   onClose: () => void;
-  error?: unknown;
   alternative?: ReactNode;
 }
 
@@ -23,11 +21,8 @@ export function AddressSheet({ current, onSave, ...sheet }: AddressSheetProps) {
   const me = useMe();
   const last = useAppSelector(selectLastAddress);
   const start = current ?? last ?? { address: '', landmark: '', phone: me.phone };
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(DeliveryAddress),
-    defaultValues: { ...start, phone: formatPhone(start.phone).replace(/^0/, '') },
-  });
-  const submit = handleSubmit((deliverTo) => {
+  const typed = { ...start, phone: formatPhone(start.phone).replace(/^0/, '') };
+  const form = useServerForm(DeliveryAddress, typed, (deliverTo) => {
     dispatch(addressUsed(deliverTo));
     return onSave(deliverTo);
   });
@@ -38,23 +33,22 @@ export function AddressSheet({ current, onSave, ...sheet }: AddressSheetProps) {
       title="Where should it go?"
       subtitle="The seller sets the delivery charge from this."
       submitLabel="Deliver here"
-      form={formState}
-      onSubmit={submit}
+      form={form}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="address"
         label="Address"
         placeholder="House number, street and area"
         autoComplete="street-address"
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="landmark"
         label="Landmark"
         placeholder="The nearest bus stop or market"
       />
-      <FormPhoneField control={control} name="phone" label="Phone for the rider to call" />
+      <FormPhoneField control={form.control} name="phone" label="Phone for the rider to call" />
     </FormSheet>
   );
 }

@@ -1,31 +1,30 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { RefundRequest } from '@zagaye/contract';
-import { useForm } from 'react-hook-form';
 import { FormTextField } from '@/components/ui';
+import { useServerForm } from '@/hooks/profile/useServerForm';
 import { useAskRefundMutation } from '@/store/orders/api';
 import { FormSheet, type OrderSheetProps } from './FormSheet';
 
 export function AskRefundSheet({ order, onClose }: OrderSheetProps) {
-  const [ask, { error }] = useAskRefundMutation();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(RefundRequest),
-    defaultValues: { reason: '' },
-  });
-  const submit = handleSubmit(async ({ reason }) => {
-    if ((await ask({ id: order.id, reason })).data) onClose();
-  });
+  const [ask] = useAskRefundMutation();
+  const form = useServerForm(RefundRequest, { reason: '' }, ({ reason }) =>
+    ask({ id: order.id, reason }).unwrap().then(onClose),
+  );
 
   return (
     <FormSheet
       title="Ask for a refund"
       subtitle={`${order.shopName} already has your payment, and decides whether to refund it.`}
       submitLabel="Send request"
-      form={formState}
-      error={error}
-      onSubmit={submit}
+      form={form}
       onClose={onClose}
     >
-      <FormTextField control={control} name="reason" label="What went wrong?" multiline autoFocus />
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label="What went wrong?"
+        multiline
+        autoFocus
+      />
     </FormSheet>
   );
 }

@@ -1,32 +1,21 @@
 import type { DeliveryAddress } from '@zagaye/contract';
-import { Button } from '@/components/ui';
 import { useChooseDeliveryMutation } from '@/store/orders/api';
 import { AddressSheet } from './AddressSheet';
 import type { OrderSheetProps } from './FormSheet';
+import { ShortcutButton } from './ShortcutButton';
 
 export function ChooseDeliverySheet({ order, onClose }: OrderSheetProps) {
-  const [chooseDelivery, { error, isLoading }] = useChooseDeliveryMutation();
-
-  async function save(deliverTo: DeliveryAddress | null) {
-    if ((await chooseDelivery({ id: order.id, deliverTo })).data) onClose();
-  }
+  const [chooseDelivery] = useChooseDeliveryMutation();
+  const save = (deliverTo: DeliveryAddress | null) =>
+    chooseDelivery({ id: order.id, deliverTo }).unwrap().then(onClose);
 
   return (
     <AddressSheet
       current={order.deliverTo}
-      error={error}
       onSave={save}
       onClose={onClose}
       alternative={
-        order.deliverTo && (
-          <Button
-            small
-            variant="ghost"
-            label="Pick it up instead"
-            disabled={isLoading}
-            onPress={() => save(null)}
-          />
-        )
+        order.deliverTo && <ShortcutButton label="Pick it up instead" send={() => save(null)} />
       }
     />
   );

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   deliveryCharge,
   formatNaira,
@@ -6,53 +5,43 @@ import {
   parseNaira,
   typedNaira,
 } from '@zagaye/contract';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, DetailRow, FormAmountField } from '@/components/ui';
+import { DetailRow, FormAmountField } from '@/components/ui';
+import { useServerForm } from '@/hooks/profile/useServerForm';
 import { usePriceDeliveryMutation } from '@/store/orders/api';
 import { DeliveryDetails } from '../detail/DeliveryDetails';
 import { amountText } from '../wording';
 import { FormSheet, type OrderSheetProps } from './FormSheet';
+import { ShortcutButton } from './ShortcutButton';
 
 const ChargeForm = z.object({ charge: typedNaira.pipe(deliveryCharge) });
 
 export function DeliveryChargeSheet({ order, onClose }: OrderSheetProps) {
-  const [priceDelivery, { error, isLoading }] = usePriceDeliveryMutation();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(ChargeForm),
-    defaultValues: { charge: order.deliveryKobo ? amountText(order.deliveryKobo) : '' },
-  });
-  const typedKobo = parseNaira(useWatch({ control, name: 'charge' })).kobo ?? 0;
-
-  async function save(deliveryKobo: number) {
-    if ((await priceDelivery({ id: order.id, deliveryKobo })).data) onClose();
-  }
-  const submit = handleSubmit(({ charge }) => save(charge));
+  const [priceDelivery] = usePriceDeliveryMutation();
+  const save = (deliveryKobo: number) =>
+    priceDelivery({ id: order.id, deliveryKobo }).unwrap().then(onClose);
+  const form = useServerForm(
+    ChargeForm,
+    { charge: order.deliveryKobo ? amountText(order.deliveryKobo) : '' },
+    ({ charge }) => save(charge),
+  );
+  const typedKobo = parseNaira(useWatch({ control: form.control, name: 'charge' })).kobo ?? 0;
 
   return (
     <FormSheet
       title="Set delivery charge"
       submitLabel="Save charge"
-      form={formState}
-      error={error}
-      onSubmit={submit}
+      form={form}
       onClose={onClose}
-      alternative={
-        <Button
-          small
-          variant="ghost"
-          label="Deliver for free"
-          disabled={isLoading}
-          onPress={() => save(0)}
-        />
-      }
+      alternative={<ShortcutButton label="Deliver for free" send={() => save(0)} />}
     >
       <FormAmountField
-        control={control}
+        control={form.control}
         name="charge"
         label="Charge"
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
       />
       <DetailRow
         strong

@@ -1,39 +1,35 @@
 import type { Order } from '@zagaye/contract';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import { Sheet, useConfirm } from '@/components/shared';
 import { Banner, Button } from '@/components/ui';
-import { errorText } from '@/utils/errors';
+import type { useServerForm } from '@/hooks/profile/useServerForm';
 
 export interface OrderSheetProps {
   order: Order;
   onClose: () => void;
 }
 
-interface FormSheetProps extends PropsWithChildren {
+interface FormSheetProps<Typed extends FieldValues, Checked> extends PropsWithChildren {
   title: string;
   subtitle?: string;
+  form: ReturnType<typeof useServerForm<Typed, Checked>>;
   submitLabel: string;
-  onSubmit: () => void;
-  onClose: () => void;
-  /** Closing asks first when something has been typed. */
-  form: { isDirty: boolean; isSubmitting: boolean };
-  /** Why the last attempt failed. */
-  error?: unknown;
   /** A quieter button under the main one. */
   alternative?: ReactNode;
+  onClose: () => void;
 }
 
-/** A short form in a sheet. */
-export function FormSheet({
+/** A short form in a sheet. Closing it asks first when something has been typed. */
+export function FormSheet<Typed extends FieldValues, Checked>({
+  form,
   submitLabel,
-  onSubmit,
-  onClose,
-  form: { isDirty, isSubmitting },
-  error,
   alternative,
+  onClose,
   ...sheet
-}: FormSheetProps) {
+}: FormSheetProps<Typed, Checked>) {
   const confirm = useConfirm();
+  const { isDirty } = useFormState({ control: form.control });
 
   async function close() {
     const question = {
@@ -52,8 +48,8 @@ export function FormSheet({
       onClose={close}
       footer={
         <>
-          {error ? <Banner tone="late" message={errorText(error)} /> : null}
-          <Button label={submitLabel} busy={isSubmitting} onPress={onSubmit} />
+          {form.problem ? <Banner tone="late" message={form.problem} /> : null}
+          <Button {...form.button(submitLabel)} />
           {alternative}
         </>
       }
