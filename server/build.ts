@@ -5,7 +5,7 @@ import { buildSync } from 'esbuild';
 import { engines } from '../package.json';
 import { dependencies, name, version } from './package.json';
 
-const ENTRIES = ['main.ts'];
+const ENTRIES = ['main.ts', 'operator.ts'];
 const root = path.join(__dirname, '..');
 const outdir = path.join(root, 'dist');
 
@@ -29,7 +29,10 @@ cpSync(path.join(__dirname, 'migrations'), path.join(outdir, 'migrations'), { re
 
 const manifest = { name, version, engines, dependencies };
 // `exec` lets the server hear the SIGTERM that npm passes on.
-const scripts = { start: 'exec node --enable-source-maps main.js' };
+const scripts = {
+  start: 'exec node --enable-source-maps main.js',
+  operator: 'node --enable-source-maps operator.js',
+};
 writeJson('package.json', { ...manifest, private: true, scripts });
 
 // npm prunes the checkout's lock to what the server needs, which keeps the versions that were tested.
