@@ -4,28 +4,43 @@ import { createPool } from '../../server/src/platform/database';
 
 const FOLLOW_EVERY_MS = 100;
 
-/** Real time plus the offset in the database, as last read. */
-async function readClock(pool: Pool) {
+/** Real time plus the offset in the database, which any process may move. */
+async function watchClock(pool: Pool, log: Logger) {
   let offsetMs = 0;
-  const clock = {
+
+  async function read() {
+    const { rows } = await pool.query<{ offset_ms: string }>('select offset_ms from dev.clock');
+    offsetMs = Number(rows[0]!.offset_ms);
+  }
+  // One read at a time, or a slow one could put an old offset back.
+  let latestRead = read();
+  const refresh = () => (latestRead = latestRead.then(read, read));
+  await latestRead;
+
+  const timer = setInterval(() => {
+    refresh().catch((err) => log.debug({ err }, 'could not read the clock'));
+  }, FOLLOW_EVERY_MS);
+
+  return {
     now: () => new Date(Date.now() + offsetMs),
-    async refresh() {
-      const { rows } = await pool.query<{ offset_ms: string }>('select offset_ms from dev.clock');
-      offsetMs = Number(rows[0]!.offset_ms);
+    /** Catches up at once. */
+    refresh,
+    async close() {
+      clearInterval(timer);
+      await Promise.allSettled([latestRead]);
     },
   };
-  await clock.refresh();
-  return clock;
 }
 
-/** The clock of the process that hosts the stand-ins. */
-export async function openMovableClock(pool: Pool) {
+/** The clock of a process that hosts the stand-ins. */
+export async function openMovableClock(pool: Pool, log: Logger) {
   await pool.query(`
+    select pg_advisory_xact_lock(hashtext('dev.clock'));
     create schema if not exists dev;
     create table if not exists dev.clock as select 0::bigint as offset_ms`);
-  const clock = await readClock(pool);
+  const clock = await watchClock(pool, log);
   return {
-    now: clock.now,
+    ...clock,
     async advance(ms: number) {
       await pool.query('update dev.clock set offset_ms = offset_ms + $1', [Math.round(ms)]);
       await clock.refresh();
@@ -41,18 +56,9 @@ export async function openMovableClock(pool: Pool) {
 
 export type MovableClock = Awaited<ReturnType<typeof openMovableClock>>;
 
-/** The same clock, for a server in another process. `refresh` catches up at once. */
+/** The same clock, for a server in another process. */
 export async function followClock(databaseUrl: string, log: Logger) {
   const pool = createPool(databaseUrl, log, 1);
-  const clock = await readClock(pool);
-  const timer = setInterval(() => {
-    clock.refresh().catch((err) => log.warn({ err }, 'could not read the clock'));
-  }, FOLLOW_EVERY_MS);
-  return {
-    ...clock,
-    async close() {
-      clearInterval(timer);
-      await pool.end();
-    },
-  };
+  const clock = await watchClock(pool, log);
+  return { ...clock, close: () => clock.close().then(() => pool.end()) };
 }

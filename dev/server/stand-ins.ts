@@ -40,7 +40,7 @@ export async function startStandIns(options: StandInOptions) {
   }
 
   const pool = createPool(databaseUrl, log, connections);
-  const clock = await openMovableClock(pool);
+  const clock = await openMovableClock(pool, log);
   const bank = await openPracticeBank(pool, clock, () => nextServer().url + WEBHOOK_PATH);
 
   /** Runs what is due on both sides until neither has anything left. */
@@ -57,7 +57,7 @@ export async function startStandIns(options: StandInOptions) {
   http.keepAliveTimeout = 0;
   await once(http.listen(port, LOOPBACK), 'listening');
 
-  let latestTick: Promise<unknown> | undefined;
+  let latestTick: Promise<unknown> = Promise.resolve();
   const ticker = setInterval(() => {
     latestTick = bank.runDue().catch((err) => log.warn({ err }, "the bank's due work failed"));
   }, SECOND_MS);
@@ -71,7 +71,7 @@ export async function startStandIns(options: StandInOptions) {
     async close() {
       clearInterval(ticker);
       http.close().closeAllConnections();
-      await latestTick;
+      await Promise.all([latestTick, clock.close()]);
       await pool.end();
     },
   };

@@ -26,7 +26,7 @@ export function welcome(
 ) {
   return [
     '',
-    'Zagaye is running. Ctrl-C stops it.',
+    'Zagaye is running. The first page load builds the app, so give it a minute. Ctrl-C stops it all.',
     `  App         http://localhost:${ports.appPort}`,
     `  On a phone  ${phoneAddresses(ports.appPort)}`,
     `  Console     http://localhost:${ports.consolePort}`,

@@ -1,3 +1,6 @@
+-- Run at every start, as one transaction. Processes that start together take turns.
+select pg_advisory_xact_lock(hashtext('practice_bank'));
+
 create schema if not exists practice_bank;
 
 create table if not exists practice_bank.accounts (

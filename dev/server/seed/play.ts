@@ -59,9 +59,10 @@ export async function playHistory(databaseUrl: string, log: Logger) {
     for (const plan of PARTS) plan(seed);
 
     for (const { time, step } of steps()) {
-      if (time > clock.now()) await clock.moveTo(time);
-      await settle();
+      if (time > clock.now()) await clock.moveTo(time).then(settle);
       await step();
+      // Or what the step set off, such as a payout, would be dated at the next step.
+      await settle();
     }
     await clock.moveTo();
     await settle();
