@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { UnfinishedPayment } from '@/components/payments';
 import { chatsTab } from '@/screens/chats';
 import { circlesTab } from '@/screens/circles';
 import { marketTab } from '@/screens/market';
@@ -19,15 +20,18 @@ const LOOKS: TabLooks = {
 
 export function Tabs() {
   return (
-    <Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} looks={LOOKS} />}
-    >
-      <Screen name="Chats" component={chatsTab.screen} />
-      <Screen name="Rooms" component={roomsTab.screen} />
-      <Screen name="Circles" component={circlesTab.screen} />
-      <Screen name="Market" component={marketTab.screen} />
-      <Screen name="Wallet" component={walletTab.screen} />
-    </Navigator>
+    <>
+      <Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} looks={LOOKS} />}
+      >
+        <Screen name="Chats" component={chatsTab.screen} />
+        <Screen name="Rooms" component={roomsTab.screen} />
+        <Screen name="Circles" component={circlesTab.screen} />
+        <Screen name="Market" component={marketTab.screen} />
+        <Screen name="Wallet" component={walletTab.screen} />
+      </Navigator>
+      <UnfinishedPayment />
+    </>
   );
 }

@@ -30,6 +30,8 @@ const baseQuery: BaseQuery = async (ask, { dispatch, extra }) => {
 export const api = createApi({
   baseQuery,
   tagTypes: ['Me', 'Wallet'],
+  // The default waits for every call in flight, so one slow call would hold all news back.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: 30,
   refetchOnFocus: true,
   refetchOnReconnect: true,

@@ -1,5 +1,6 @@
 import { setupListeners } from '@reduxjs/toolkit/query/react';
 import { AppState } from 'react-native';
+import { api } from '../api';
 import type { AppThunk } from '../types';
 import {
   appBackgrounded,
@@ -20,6 +21,14 @@ export const watchServices =
   (): AppThunk<() => void> =>
   (dispatch, getState, { realtime, connectivity }) =>
     setupListeners(dispatch, (_, { onFocus, onOnline }) => {
+      function catchUp() {
+        // A call that left before the link was up may miss news too, and `onOnline` passes it over.
+        const running = dispatch(api.util.getRunningQueriesThunk());
+        dispatch(onOnline());
+        for (const call of running)
+          void call.then(({ isUninitialized }) => isUninitialized || call.refetch());
+      }
+
       const appState = AppState.addEventListener('change', (status) => {
         if (status === 'background') dispatch(appBackgrounded());
         if (status !== 'active' || selectForeground(getState())) return;
@@ -31,7 +40,7 @@ export const watchServices =
         realtime.onEvent((event) => dispatch(eventReceived(event))),
         realtime.onLinkChange((connected) => {
           dispatch(connected ? socketConnected() : socketDropped());
-          if (connected) dispatch(onOnline());
+          if (connected) catchUp();
         }),
         connectivity.onChange((online) => {
           if (online === selectOnline(getState())) return;

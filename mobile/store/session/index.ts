@@ -1,7 +1,8 @@
 import { api } from '../api';
+import { selectRestored } from '../connection/slice';
 import type { StoreArea } from '../types';
 import { sessionApi } from './api';
-import { sessionEnded, userChanged } from './slice';
+import { selectSessionStatus, sessionEnded, userChanged } from './slice';
 
 export { useGetMeQuery } from './api';
 export {
@@ -31,8 +32,15 @@ export const sessionStore: StoreArea = {
       actionCreator: sessionEnded,
       async effect(_, { dispatch, extra }) {
         dispatch(api.util.resetApiState());
-        await Promise.all([extra.tokens.clear(), extra.flushStorage()]);
+        await extra.tokens.clear();
       },
+    });
+
+    // Cheap phones kill an app as soon as its user leaves it, as to read an SMS.
+    startListening({
+      predicate: (_, state, before) =>
+        selectRestored(state) && selectSessionStatus(state) !== selectSessionStatus(before),
+      effect: (_, { extra }) => extra.flushStorage(),
     });
   },
 };

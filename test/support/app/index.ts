@@ -1,0 +1,3 @@
+export { createPhone, pass } from './phone';
+export { renderApp, renderPart, renderScreen } from './render';
+export { aNotice, aUser, onePage } from './samples';
