@@ -170,7 +170,7 @@ CREATE TABLE "contributions" (
 	"user_id" uuid NOT NULL,
 	"payment_id" uuid,
 	"paid_at" timestamp (3) with time zone,
-	"refunded" boolean DEFAULT false NOT NULL,
+	"mark" text,
 	CONSTRAINT "contributions_circle_id_round_user_id_pk" PRIMARY KEY("circle_id","round","user_id"),
 	CONSTRAINT "paid_by_a_payment" CHECK ("contributions"."paid_at" is null or "contributions"."payment_id" is not null)
 );
