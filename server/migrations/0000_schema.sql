@@ -241,6 +241,7 @@ CREATE TABLE "orders" (
 	"conversation_id" uuid NOT NULL,
 	"lines" jsonb NOT NULL,
 	"held" boolean NOT NULL,
+	"set_aside" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"fulfilment" text NOT NULL,
 	"deliver_to" jsonb,
 	"delivery_kobo" bigint,
