@@ -2,6 +2,11 @@ import { routes } from '@zagaye/contract';
 import { api } from '../api';
 import { mutation, query } from '../endpoints';
 
+// A change whose reply was lost may still have been made.
+const rereadMeOnFailure = {
+  invalidatesTags: (_: unknown, error: unknown) => (error ? ['Me' as const] : []),
+};
+
 export const profileApi = api
   .enhanceEndpoints({ addTagTypes: ['Verification', 'Deletion'] })
   .injectEndpoints({
@@ -9,15 +14,14 @@ export const profileApi = api
       requestCode: mutation(build, routes.requestCode),
       verifyCode: mutation(build, routes.verifyCode),
       unlock: mutation(build, routes.unlock),
-      // Reading the account again shows a change whose reply was lost.
-      updateMe: mutation(build, routes.updateMe, { invalidatesTags: ['Me'] }),
-      setPin: mutation(build, routes.setPin, { invalidatesTags: ['Me'] }),
+      updateMe: mutation(build, routes.updateMe, rereadMeOnFailure),
+      setPin: mutation(build, routes.setPin, rereadMeOnFailure),
       requestPinReset: mutation(build, routes.requestPinReset),
       resetPin: mutation(build, routes.resetPin),
       requestPhoneCode: mutation(build, routes.requestPhoneCode),
-      changePhone: mutation(build, routes.changePhone, { invalidatesTags: ['Me'] }),
+      changePhone: mutation(build, routes.changePhone, rereadMeOnFailure),
       requestEmailCode: mutation(build, routes.requestEmailCode),
-      saveEmail: mutation(build, routes.saveEmail, { invalidatesTags: ['Me'] }),
+      saveEmail: mutation(build, routes.saveEmail, rereadMeOnFailure),
       removeEmail: mutation(build, routes.removeEmail),
       getVerification: query(build, routes.getVerification, { providesTags: ['Verification'] }),
       verifyIdentity: mutation(build, routes.verifyIdentity, {

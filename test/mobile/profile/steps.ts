@@ -1,0 +1,17 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pass } from '../../support/app';
+
+export async function press(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await pass();
+}
+
+export async function type(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await pass();
+}
+
+export async function enterPin(pin: string) {
+  for (const name of pin) fireEvent.press(screen.getByRole('button', { name }));
+  await pass();
+}
