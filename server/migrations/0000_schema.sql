@@ -316,6 +316,12 @@ CREATE TABLE "statement_mark" (
 	"cursor" text
 );
 --> statement-breakpoint
+CREATE TABLE "unbooked_lines" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"line" json NOT NULL,
+	"retry_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
