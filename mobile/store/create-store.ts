@@ -8,7 +8,8 @@ import { eventReceived } from './connection/slice';
 import { watchServices } from './connection/watch-services';
 import type { Extra } from './extra';
 import { mirrorQueries } from './persistence/mirror-queries';
-import { createRootReducer } from './persistence/root-reducer';
+import { createRootReducer, SLICES_KEY } from './persistence/root-reducer';
+import { createSplitStorage } from './persistence/split-storage';
 import { restoreSession } from './session/thunks';
 import type { AppDispatch, Listeners, RootState } from './types';
 
@@ -34,18 +35,18 @@ function createListeners(extra: Extra) {
 }
 
 export function createStore(services: Services) {
-  let failedWrites = 0;
+  const storage = createSplitStorage();
   const extra: Extra = {
     ...services,
     async flushStorage() {
-      const failedBefore = failedWrites;
       await persistor.flush();
-      if (failedWrites > failedBefore) throw noAnswer('not_saved');
+      // redux-persist keeps a failed write to itself.
+      await storage.ensureWritten(SLICES_KEY).catch(() => Promise.reject(noAnswer('not_saved')));
     },
   };
 
   const store = configureStore({
-    reducer: createRootReducer(areas, () => failedWrites++),
+    reducer: createRootReducer(areas, storage),
     // Actions carry PINs, which no browser extension or warning may show.
     devTools: false,
     middleware: (defaults) =>

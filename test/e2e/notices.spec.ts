@@ -1,5 +1,6 @@
 import { routes } from '@zagaye/contract';
 import { notify } from '../../server/src/notifications/notify';
+import { userChannel } from '../../server/src/platform/realtime';
 import { expect, goOffline, goOnline, shown, test } from './support';
 
 const nearCap = {
@@ -8,10 +9,7 @@ const nearCap = {
   link: 'verification',
 };
 
-test('a notice lights the bell, opens what it is about, and is then read', async ({
-  world,
-  phones,
-}) => {
+test('a notice in the list opens what it is about, and is then read', async ({ world, phones }) => {
   const ada = await world.signUp();
   await notify(world.ctx, [ada.id], nearCap);
   const page = await phones.open(ada, { path: '/notices' });
@@ -44,4 +42,22 @@ test('notices open with no network, and what was missed arrives on reconnect', a
   await goOnline(page);
   await expect(shown(page, 'Bola sent ₦500.')).toBeVisible();
   await expect(shown(page, 'You are offline')).toBeHidden();
+});
+
+test('a notice that arrives shows as a toast, which opens what it is about', async ({
+  world,
+  phones,
+}) => {
+  const ada = await world.signUp();
+  const page = await phones.open(ada);
+  await expect
+    .poll(async () => (await world.ctx.io.in(userChannel(ada.id)).fetchSockets()).length)
+    .toBe(1);
+
+  await notify(world.ctx, [ada.id], nearCap);
+  await page.getByRole('button', { name: nearCap.title }).click();
+
+  await expect(page).toHaveURL('/verification');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: /Notices, \d unread/ })).toBeVisible();
 });

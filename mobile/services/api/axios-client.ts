@@ -47,7 +47,11 @@ export function createAxiosClient(url: string, tokens: TokenStore, clock: Server
 
   return {
     call: (route, input) => send(toRequest(route, input)).then(readJson),
-    fetchText: (route, input) => send(toRequest(route, input)),
+    async fetchText(route, input) {
+      const text = await send(toRequest(route, input));
+      // Decoding drops the byte order mark, without which Excel garbles accents and the naira sign.
+      return route.produces === 'text/csv' ? text.replace(/^\ufeff?/, '\ufeff') : text;
+    },
     upload: async (route, file, onProgress) =>
       send({
         method: route.method,

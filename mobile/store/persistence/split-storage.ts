@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Storage } from 'redux-persist';
 
 // Android can't read back a value over 2 MB. This many characters are at most 0.9 MB.
 const PART_CHARACTERS = 300_000;
@@ -21,29 +20,46 @@ async function partKeysOf(key: string): Promise<string[]> {
   return Array.from({ length }, (_, index) => `${key}/${index}`);
 }
 
+async function readParts(key: string): Promise<string | null> {
+  const keys = await partKeysOf(key);
+  if (keys.length === 0) return null;
+  return (await Promise.all(keys.map((partKey) => AsyncStorage.getItem(partKey)))).join('');
+}
+
+async function writeParts(key: string, value: string) {
+  const parts = split(value).map((part, index): [string, string] => [`${key}/${index}`, part]);
+  const spare = (await partKeysOf(key)).slice(parts.length);
+  await AsyncStorage.multiSet([...parts, [key, String(parts.length)]]);
+  if (spare.length > 0) await AsyncStorage.multiRemove(spare);
+}
+
 /** AsyncStorage, with each value cut into parts. The key itself holds the number of parts. */
-export function createSplitStorage(): Storage {
+export function createSplitStorage() {
+  const unwritten = new Map<string, string>();
   let last: Promise<unknown> = Promise.resolve();
-  const inTurn = <Result>(step: () => Promise<Result>) => (last = last.then(step, step));
+
+  async function writeLatest(key: string) {
+    const value = unwritten.get(key);
+    if (value === undefined) return;
+    await writeParts(key, value);
+    if (unwritten.get(key) === value) unwritten.delete(key);
+  }
+
+  /** Resolves once the key's latest value is on the disk, trying again if its write had failed. */
+  function ensureWritten(key: string) {
+    const write = () => writeLatest(key);
+    return (last = last.then(write, write));
+  }
+
+  function setItem(key: string, value: string) {
+    unwritten.set(key, value);
+    return ensureWritten(key);
+  }
 
   return {
-    getItem: (key: string) =>
-      inTurn(async () => {
-        const keys = await partKeysOf(key);
-        if (keys.length === 0) return null;
-        return (await Promise.all(keys.map((partKey) => AsyncStorage.getItem(partKey)))).join('');
-      }),
-    setItem: (key: string, value: string) =>
-      inTurn(async () => {
-        const parts = split(value).map((part, index): [string, string] => [
-          `${key}/${index}`,
-          part,
-        ]);
-        const spare = (await partKeysOf(key)).slice(parts.length);
-        await AsyncStorage.multiSet([...parts, [key, String(parts.length)]]);
-        if (spare.length > 0) await AsyncStorage.multiRemove(spare);
-      }),
-    removeItem: (key: string) =>
-      inTurn(async () => AsyncStorage.multiRemove([key, ...(await partKeysOf(key))])),
+    getItem: readParts,
+    setItem,
+    removeItem: (key: string) => setItem(key, ''),
+    ensureWritten,
   };
 }

@@ -47,3 +47,6 @@ export function stallSocket(page: Page, lose: 'everything' | 'replies' = 'everyt
     link.sends = lose === 'replies';
   }
 }
+
+/** No REST call is answered from now on. */
+export const holdCalls = (page: Page) => page.context().route(isApiCall, () => {});

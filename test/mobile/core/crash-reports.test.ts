@@ -13,9 +13,10 @@ const PRIVATE = {
 };
 const everything = Object.values(PRIVATE).join(' ');
 
+const post = jest.fn(async () => ({ status: 200, headers: new Map() }));
+Object.defineProperty(globalThis, 'fetch', { value: post, configurable: true, writable: true });
+
 async function whatACrashSends() {
-  const post = jest.fn(async () => ({ status: 200, headers: new Map() }));
-  Object.defineProperty(globalThis, 'fetch', { value: post, configurable: true, writable: true });
   Sentry.setUser({ id: PRIVATE.phone, email: PRIVATE.email, username: PRIVATE.name });
   Sentry.setTag('who', PRIVATE.name);
   Sentry.setContext('request', PRIVATE);

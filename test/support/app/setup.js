@@ -42,7 +42,10 @@ jest.mock('expo-image', () => ({
   }),
 }));
 // A test of recording or contacts mocks these with the behaviour that it needs.
-jest.mock('expo-audio', () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
+jest.mock('expo-audio', () => ({
+  RecordingPresets: { HIGH_QUALITY: {} },
+  useAudioRecorder: () => ({}),
+}));
 jest.mock('expo-contacts', () => ({}));
 // FlashList draws only what it has measured, and nothing has a size here.
 jest.mock('@shopify/flash-list', () => ({
