@@ -19,7 +19,8 @@ import { startMailServer, startSmsGateway } from '../support/server/gateways';
 import { createScratchDatabase } from '../support/server/world';
 
 const checkout = path.join(__dirname, '../..');
-const run = (command, cwd) => promisify(exec)(command, { cwd });
+const run = (command, cwd, env = {}) =>
+  promisify(exec)(command, { cwd, env: { ...process.env, ...env } });
 let folder, database, standIns, gateway, mailServer, settings;
 
 beforeAll(async () => {
@@ -78,10 +79,19 @@ function npmStart(changes = {}) {
   return { exited, stop, logged, listening };
 }
 
+/** What the gateway takes is passed to the console's inbox, where `signUp` looks for its code. */
+async function startWithInbox() {
+  const { request } = createConsoleClient(standIns.url);
+  gateway.onMessage = async (message) => void (await request('POST', '/sms', message));
+  return { url: await npmStart().listening(), consoleUrl: standIns.url };
+}
+
 test('the build holds only the server and the contract', async () => {
-  const { sources } = JSON.parse(await readFile(path.join(folder, 'main.js.map'), 'utf8'));
-  expect(sources).toContain('../server/main.ts');
-  expect(sources.filter((source) => !/^\.\.\/(server|contract)\//.test(source))).toEqual([]);
+  for (const entry of ['main', 'operator']) {
+    const { sources } = JSON.parse(await readFile(path.join(folder, `${entry}.js.map`), 'utf8'));
+    expect(sources).toContain(`../server/${entry}.ts`);
+    expect(sources.filter((source) => !/^\.\.\/(server|contract)\//.test(source))).toEqual([]);
+  }
 
   const entries = await readdir(path.join(checkout, 'dist'), {
     recursive: true,
@@ -135,11 +145,8 @@ test('every setting is in the manual', async () => {
 });
 
 test('two people sign up by SMS, and one pays the other for an order', async () => {
-  const url = await npmStart().listening();
-  const addresses = { url, consoleUrl: standIns.url };
-  standIns.servers.add({ url });
-  gateway.onMessage = async (message) =>
-    void (await createConsoleClient(standIns.url).request('POST', '/sms', message));
+  const addresses = await startWithInbox();
+  standIns.servers.add({ url: addresses.url });
 
   const seller = await signUp(addresses, { name: 'Uche Madu' });
   const buyer = await signUp(addresses, { balanceKobo: naira(12_000) });
@@ -165,6 +172,19 @@ test('two people sign up by SMS, and one pays the other for an order', async () 
   await socket.next('order:update', ({ state }) => state === 'paid');
   expect([await buyer.balance(), await seller.balance()]).toEqual([naira(2_000), naira(9_850)]);
   expect((await buyer.request(photo.url)).status).toBe(200);
+});
+
+test("the operator's audit runs from the build", async () => {
+  const { stdout } = await run('npm run --silent operator audit', folder, settings);
+  expect(stdout).toContain('no problems');
+});
+
+test('a code for an e-mail address goes out over SMTP', async () => {
+  const ada = await signUp(await startWithInbox(), { tier: 0 });
+  await ada.call(routes.requestEmailCode, { email: 'ada@example.com', pin: ada.pin });
+  expect(mailServer.messages).toEqual([
+    { to: ['ada@example.com'], raw: expect.stringMatching(/\d{6} is your Zagaye code/) },
+  ]);
 });
 
 test('SIGTERM lets a request in flight finish', async () => {
