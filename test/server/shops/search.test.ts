@@ -15,7 +15,7 @@ async function sellerOf(shopName: string, titles: string[]) {
 
 beforeAll(async () => {
   kemi = await sellerOf('Kemi Fabrics', ['Aṣọ òkè set', 'Lace', 'Ankara', "Men's cap"]);
-  await sellerOf('Lace Palace', ['Thread']);
+  await sellerOf('Lace Palace', ['Thread', 'Haberdasheries']);
   await sellerOf('Ɗanjuma Stores', ['Shoe laces', 'Cord lace']);
 });
 
@@ -30,6 +30,7 @@ it.each([
   ['men’s', ['Kemi Fabrics']],
   ['ɗanj', ['Ɗanjuma Stores']],
   ['lace', ['Ɗanjuma Stores', 'Lace Palace', 'Kemi Fabrics']],
+  ['haberdasheries', ['Lace Palace']],
   ['rice', []],
   ['%', []],
   ["') | !x:* & \\", []],
