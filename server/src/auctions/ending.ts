@@ -5,7 +5,7 @@ import { notify } from '../notifications/notify';
 import { placeHeldOrder } from '../orders/place';
 import type { Context, Tx } from '../platform/context';
 import { transaction } from '../platform/database';
-import type { Sweep } from '../platform/sweeps';
+import { forEachDue, type Sweep } from '../platform/sweeps';
 import { returnStock } from '../shops/stock';
 import { changeAuction, lockAuction } from './change';
 import { type AuctionRow, auctions } from './tables';
@@ -63,7 +63,6 @@ export const endAuctions: Sweep = {
       .where(and(eq(auctions.state, 'live'), lte(auctions.endsAt, ctx.clock.now())))
       .orderBy(auctions.endsAt)
       .limit(BATCH);
-    for (const { id } of due) await endIfDue(ctx, id);
-    return due.length;
+    return forEachDue(ctx, due, ({ id }) => endIfDue(ctx, id));
   },
 };
