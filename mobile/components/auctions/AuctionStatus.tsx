@@ -1,7 +1,7 @@
 import { AUCTION_RULES, SECOND_MS, type Auction } from '@zagaye/contract';
 import { Pill } from '@/components/ui';
-import { useNow } from '@/hooks';
-import { formatTimeLeft } from '@/utils/dates';
+import { useNow, useOnline } from '@/hooks';
+import { formatDay, formatTimeLeft } from '@/utils/dates';
 
 const OUTCOMES = {
   ended: { label: 'Awaiting payment', tone: 'due' },
@@ -11,7 +11,14 @@ const OUTCOMES = {
 
 /** The time left, or the outcome. */
 export function AuctionStatus({ auction: { state, endsAt } }: { auction: Auction }) {
-  return state === 'live' ? <Countdown endsAt={endsAt} /> : <Pill {...OUTCOMES[state]} />;
+  const online = useOnline();
+  if (state !== 'live') return <Pill {...OUTCOMES[state]} />;
+  // Offline, neither the server's time nor an extension is known.
+  return online ? (
+    <Countdown endsAt={endsAt} />
+  ) : (
+    <Pill tone="neutral" label={`Ends ${formatDay(endsAt, 'd MMM')}`} />
+  );
 }
 
 /** Apart from the rest, so that nothing else is drawn again each second. */

@@ -1,6 +1,15 @@
 import { describeCompletedOrders, type Shop } from '@zagaye/contract';
 import { LiveAuctions } from '@/components/auctions';
-import { Banner, Card, RoundAction, Row, SectionLabel, Stack, Text } from '@/components/ui';
+import {
+  Banner,
+  Card,
+  IconButton,
+  RoundAction,
+  Row,
+  SectionLabel,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { useAppNavigation, useMe } from '@/hooks';
 import { useShareLink } from '@/hooks/market';
 import { Gutter } from './Gutter';
@@ -29,40 +38,47 @@ export function MyShopHeader({ shop, hasItems }: MyShopHeaderProps) {
         />
       )}
       <Card>
-        <Stack>
-          <Text variant="title">{shop.name}</Text>
-          <Text variant="footnote" tone="secondary">
-            {describeCompletedOrders(shop.completedOrders)}
-          </Text>
-        </Stack>
+        <Row align="flex-start">
+          <Stack fill>
+            <Text variant="title" numberOfLines={2}>
+              {shop.name}
+            </Text>
+            <Text variant="footnote" tone="secondary">
+              {describeCompletedOrders(shop.completedOrders)}
+            </Text>
+          </Stack>
+          <IconButton
+            icon="create-outline"
+            tone="accent"
+            label="Edit shop"
+            onPress={() => navigation.navigate('ShopEditor', { shop })}
+          />
+        </Row>
         {shop.description ? (
           <Text variant="subhead" numberOfLines={3}>
             {shop.description}
           </Text>
         ) : null}
       </Card>
-      <Row gap="xs" align="flex-start">
-        <RoundAction
-          icon="add"
-          label="Add item"
-          onPress={() => navigation.navigate('ItemEditor', {})}
-        />
-        <RoundAction
-          icon="hammer-outline"
-          label="Start auction"
-          onPress={() => navigation.navigate('AuctionEditor', { shopId: shop.id })}
-        />
-        <RoundAction
-          icon="create-outline"
-          label="Edit shop"
-          onPress={() => navigation.navigate('ShopEditor', { shop })}
-        />
-        <RoundAction
-          icon="share-social-outline"
-          label="Share"
-          onPress={() => shareLink(`shops/${shop.id}`, `${shop.name} on Zagaye`)}
-        />
-      </Row>
+      {hasItems && (
+        <Row gap="xs" align="flex-start">
+          <RoundAction
+            icon="add"
+            label="Add item"
+            onPress={() => navigation.navigate('ItemEditor', {})}
+          />
+          <RoundAction
+            icon="hammer-outline"
+            label="Start auction"
+            onPress={() => navigation.navigate('AuctionEditor', { shopId: shop.id })}
+          />
+          <RoundAction
+            icon="share-social-outline"
+            label="Share shop"
+            onPress={() => shareLink(`shops/${shop.id}`, `${shop.name} on Zagaye`)}
+          />
+        </Row>
+      )}
       <LiveAuctions shopId={shop.id} />
       {hasItems && <SectionLabel label="Items" />}
     </Gutter>

@@ -50,7 +50,7 @@ export function RoomDoor({ room }: { room: Room }) {
         <Button label={`Join for ${formatNaira(room.feeKobo)}`} disabled={!online} onPress={pay} />
       )}
       <Text variant="footnote" tone="secondary" align="center">
-        You pay once. It isn’t refunded if you leave or are removed.
+        No refund if you leave or are removed.
       </Text>
     </>
   );

@@ -1,7 +1,7 @@
 import type { Auction } from '@zagaye/contract';
 import { stockChanged } from '../market';
 import { itemsOf, replaceItem } from '../pages';
-import type { AppDispatch, StoreArea } from '../types';
+import type { AppDispatch, RootState, StoreArea } from '../types';
 import { auctionsApi } from './api';
 
 export const {
@@ -12,9 +12,16 @@ export const {
   usePlaceBidMutation,
 } = auctionsApi;
 
+const { getAuction, createAuction } = auctionsApi.endpoints;
 const { invalidateTags, updateQueryData } = auctionsApi.util;
 
-function keepIfNewer(auction: Auction, { dispatch }: { dispatch: AppDispatch }) {
+type Store = { dispatch: AppDispatch; getState: () => RootState };
+
+function keepIfNewer(auction: Auction, { dispatch, getState }: Store) {
+  // A first read may be on its way with an older state.
+  const hasNothingToUpdate = !getAuction.select({ id: auction.id })(getState()).data;
+  if (hasNothingToUpdate) dispatch(invalidateTags([{ type: 'Auction', id: auction.id }]));
+
   const isOlder = (known: Auction) => known.id === auction.id && known.version < auction.version;
   dispatch(
     updateQueryData('getAuction', { id: auction.id }, (known) =>
@@ -29,7 +36,7 @@ function keepIfNewer(auction: Auction, { dispatch }: { dispatch: AppDispatch }) 
 }
 
 export const auctionsStore: StoreArea = {
-  savedQueries: [auctionsApi.endpoints.getAuction],
+  savedQueries: [getAuction],
   listen({ onEvent, startListening }) {
     onEvent('auction:extended', keepIfNewer);
     onEvent('auction:bid', (auction, store) => {
@@ -42,7 +49,7 @@ export const auctionsStore: StoreArea = {
       if (auction.state === 'unsold') store.dispatch(stockChanged(auction.shopId));
     });
     startListening({
-      matcher: auctionsApi.endpoints.createAuction.matchFulfilled,
+      matcher: createAuction.matchFulfilled,
       effect: ({ payload }, { dispatch }) => void dispatch(stockChanged(payload.shopId)),
     });
   },

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+import { naira, routes } from '@zagaye/contract';
+import { aUser, createPhone, onePage, renderScreen } from '../../support/app';
+import { anItem, shop } from './samples';
+import { fill, press } from './steps';
+
+describe('the Item Editor', () => {
+  test('sends only what was changed', async () => {
+    const phone = createPhone();
+    const item = anItem({ priceKobo: 102_410 });
+    await renderScreen(phone, 'ItemEditor', { item });
+
+    await fill('Title', 'Adire, 6 yards');
+    await press('Save');
+
+    expect(phone.api.callsTo(routes.updateItem)).toEqual([
+      { id: item.id, title: 'Adire, 6 yards' },
+    ]);
+  });
+
+  test('warns of a price that no tier can pay at once, and still saves it', async () => {
+    const phone = createPhone();
+    await renderScreen(phone, 'ItemEditor', {});
+    await fill('Title', 'Generator');
+    await fill('Stock', ' 1,200 ');
+
+    await fill('Price', '1,000,000');
+    expect(
+      screen.getByText('You receive ₦998,000 after the ₦2,000 service fee.'),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/No buyer can pay/)).toBeNull();
+
+    await fill('Price', '1,000,001');
+    expect(screen.getByText(/No buyer can pay more than ₦1,000,000 at once/)).toBeOnTheScreen();
+    await press('Add to my shop');
+    expect(phone.api.callsTo(routes.createItem)).toMatchObject([
+      { priceKobo: naira(1_000_001), stock: 1_200 },
+    ]);
+  });
+
+  test.each(['', '1,5', '2.5', '1e3', '10000'])(
+    'refuses a stock of "%s" beside its field',
+    async (typed) => {
+      const phone = createPhone();
+      await renderScreen(phone, 'ItemEditor', { item: anItem() });
+
+      await fill('Stock', typed);
+      await press('Save');
+
+      expect(screen.getByText('Stock is a whole number from 0 to 9,999')).toBeOnTheScreen();
+      expect(phone.api.callsTo(routes.updateItem)).toEqual([]);
+    },
+  );
+});
+
+test('My Shop asks an unverified seller to verify, and offers her first item', async () => {
+  const phone = createPhone(aUser({ tier: 0 }));
+  phone.api.reply(routes.getMyShop, shop);
+  phone.api.reply(routes.listShopItems, onePage());
+  const { navigation } = await renderScreen(phone, 'Tabs', {
+    screen: 'Market',
+    params: { segment: 'myShop' },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Add your first item' })).toBeOnTheScreen();
+  await press('Verify to get paid');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Verification');
+});
+
+test('a sold-out item can be looked at but not ordered', async () => {
+  const phone = createPhone();
+  phone.api.reply(routes.getShop, shop);
+  phone.api.reply(routes.listShopItems, onePage(anItem({ stock: 0, description: 'Hand dyed' })));
+  await renderScreen(phone, 'Shop', { shopId: shop.id });
+  expect(await screen.findByText('132 orders completed')).toBeOnTheScreen();
+
+  await press(/Sold out/);
+
+  expect(screen.getByText('Hand dyed')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Order this' })).toBeNull();
+});
