@@ -1,38 +1,60 @@
-import type { CircleUpdate } from '@zagaye/contract';
-import { eq, sql } from 'drizzle-orm';
+import type { CellState, RoundTally } from '@zagaye/contract';
+import { and, eq, sql, type WithSubquery } from 'drizzle-orm';
 import { notify } from '../notifications/notify';
 import type { Context, Tx } from '../platform/context';
 import { statement } from '../platform/database';
 import { emitToUsers } from '../platform/realtime';
-import { given } from './access';
-import { circleMembers, type CircleRow, circles } from './tables';
+import { given, inRound } from './access';
+import { type CellRow, circleMembers, type CircleRow, circles, contributions } from './tables';
 
-const bumpVersion = statement((db) => {
+/** `alongside` rides in the same statement, which saves a round trip under the circle's lock. */
+function bumpVersion(db: Context['db'], ...alongside: WithSubquery[]) {
   const memberIds = db
     .select({ userId: circleMembers.userId })
     .from(circleMembers)
     .where(eq(circleMembers.circleId, given.circleId));
   return db
+    .with(...alongside)
     .update(circles)
     .set({ version: sql`${circles.version} + 1` })
     .where(eq(circles.id, given.circleId))
     .returning({ version: circles.version, memberIds: sql<string[]>`array${memberIds}` });
+}
+
+const bump = statement((db) => bumpVersion(db));
+
+const bumpWithCell = statement((db) => {
+  const change = db
+    .update(contributions)
+    .set({
+      paymentId: sql`${sql.placeholder('paymentId')}`,
+      paidAt: sql`${sql.placeholder('paidAt')}`,
+      mark: sql`${sql.placeholder('mark')}`,
+    })
+    .where(and(inRound(contributions, given), eq(contributions.userId, given.userId)));
+  return bumpVersion(db, db.$with('cell').as(change));
 });
 
-type Change = Pick<CircleUpdate, 'cell' | 'tally'> & {
-  /** Those just taken out of the circle, whose phones must drop it. */
-  formerIds?: string[];
-};
+/**
+ * Has every member's phone fetch the circle again, and drop it for `formerIds`. Each change ends
+ * here or in `changeCell`, under the circle's lock, so the versions have no gaps.
+ */
+export async function announce(tx: Tx, circleId: string, formerIds: string[] = []) {
+  const { version, memberIds } = (await bump(tx, { circleId }))[0]!;
+  emitToUsers(tx, [...memberIds, ...formerIds], 'circle:update', { circleId, version });
+}
 
-/** Every change to a circle ends here, under its lock, so that the versions have no gaps. */
-export async function announce(
-  tx: Tx,
-  circleId: string,
-  { formerIds = [], ...change }: Change = {},
-) {
-  const [bumped] = await bumpVersion(tx, { circleId });
-  const { version, memberIds } = bumped!;
-  emitToUsers(tx, [...memberIds, ...formerIds], 'circle:update', { circleId, version, ...change });
+/** Saves a cell, and returns the function that sends it to every member's phone. */
+export async function changeCell(tx: Tx, cell: CellRow) {
+  const { version, memberIds } = (await bumpWithCell(tx, cell))[0]!;
+  const { circleId, round, userId, mark } = cell;
+  return (state: CellState, tally?: RoundTally) =>
+    emitToUsers(tx, memberIds, 'circle:update', {
+      circleId,
+      version,
+      cell: { round, userId, state, ...(mark && { mark }) },
+      ...(tally && { tally }),
+    });
 }
 
 /** A notice that opens the circle. It returns how many people had not had it yet. */

@@ -1,12 +1,13 @@
 import {
   dueDateOf,
   formatDueDate,
+  isLateOn,
   lagosDay,
   type RoundTally,
   takesContributions,
   unpaidLook,
 } from '@zagaye/contract';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { postLine } from '../chat/cards';
 import { openPot } from '../ledger/pots';
@@ -16,11 +17,11 @@ import type { Context, Tx } from '../platform/context';
 import { statement } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import { enterCircle, given, inRound, loadCircle, loadRound } from './access';
-import { announce } from './announce';
-import { cellReader } from './cells';
+import { changeCell } from './announce';
+import { unpaidState } from './cells';
 import { emptyPot, type RoundRef } from './pot';
 import { releaseRound } from './release';
-import { circleRounds, type CircleRow, contributions } from './tables';
+import { type CellRow, circleRounds, type CircleRow, contributions } from './tables';
 import { selectTally } from './tally';
 
 const selectOldestUnpaid = statement((db) =>
@@ -44,18 +45,14 @@ const selectOldestUnpaid = statement((db) =>
     .limit(1),
 );
 
-const updateCell = statement((db) =>
-  db
-    .update(contributions)
-    .set({
-      paymentId: sql`${sql.placeholder('paymentId')}`,
-      paidAt: sql`${sql.placeholder('paidAt')}`,
-      refunded: false,
-    })
-    .where(and(inRound(contributions, given), eq(contributions.userId, given.userId))),
-);
-
-const readTally = statement((db) => selectTally(db, given));
+const selectTalliedRound = statement((db) => {
+  const tally = selectTally(db, given).as('tally');
+  return db
+    .select({ round: circleRounds, paidCount: tally.paidCount, waitingFor: tally.waitingFor })
+    .from(circleRounds)
+    .crossJoin(tally)
+    .where(inRound(circleRounds, given));
+});
 
 const potName = (circle: CircleRow, round: number) => `${circle.name}, round ${round} pot`;
 
@@ -97,37 +94,41 @@ async function payableCell(ctx: Context, circle: CircleRow, payerId: string, ask
   );
 }
 
-/** Makes the cell show its payment as that now stands, and tells every member's phone. */
-async function mirrorPayment(
-  tx: Tx,
-  payment: PaymentRow,
-  circle: CircleRow,
-): Promise<RoundTally | undefined> {
-  const { round } = payment.recipient as RoundRef;
-  const key = { circleId: circle.id, round, userId: payment.fromUserId! };
-  const paid = payment.state === 'succeeded';
-  const stored = {
-    paymentId: paid || payment.state === 'processing' ? payment.id : null,
-    paidAt: paid ? payment.createdAt : null,
-    refunded: false,
+function cellFor(
+  { id, state, createdAt }: PaymentRow,
+  dueDate: string,
+): Pick<CellRow, 'paymentId' | 'paidAt' | 'mark'> {
+  if (state === 'processing') return { paymentId: id, paidAt: null, mark: 'processing' };
+  if (state !== 'succeeded') return { paymentId: null, paidAt: null, mark: null };
+  return {
+    paymentId: id,
+    paidAt: createdAt,
+    mark: isLateOn(dueDate, lagosDay(createdAt)) ? 'paid_late' : null,
   };
-  await updateCell(tx, { ...key, ...stored });
-
-  const [tally] = payment.settledAt ? await readTally(tx, key) : [];
-  const { state, mark } = cellReader(
-    circle,
-    { round, dueDate: dueDateOf(circle, round) },
-    tx.clock.now(),
-  )(stored);
-  await announce(tx, circle.id, {
-    cell: { round, userId: key.userId, state, ...(mark && { mark }) },
-    tally,
-  });
-  return tally;
 }
 
-const mirror = async (tx: Tx, payment: PaymentRow, circle: CircleRow) =>
-  void (await mirrorPayment(tx, payment, circle));
+/** Makes the cell show its payment as that now stands. What it returns tells the members. */
+async function mirrorPayment(tx: Tx, payment: PaymentRow, circle: CircleRow) {
+  const { circleId, round } = payment.recipient as RoundRef;
+  const dueDate = dueDateOf(circle, round);
+  const cell = { circleId, round, userId: payment.fromUserId!, ...cellFor(payment, dueDate) };
+  const send = await changeCell(tx, cell);
+  return (tally?: RoundTally) =>
+    send(cell.paidAt ? 'paid' : unpaidState(tx, circle, { round, dueDate }), tally);
+}
+
+async function mirrorUnpaid(tx: Tx, payment: PaymentRow, circle: CircleRow) {
+  const tellMembers = await mirrorPayment(tx, payment, circle);
+  tellMembers();
+}
+
+/** For a payment that changes how many have paid its round. */
+async function mirrorAndRecount(tx: Tx, payment: PaymentRow, circle: CircleRow) {
+  const tellMembers = await mirrorPayment(tx, payment, circle);
+  const { round, ...tally } = (await selectTalliedRound(tx, payment.recipient))[0]!;
+  tellMembers(tally);
+  return { round, isFull: tally.paidCount === circle.memberCount };
+}
 
 export const contribution: PayablePurpose<RoundRef, CircleRow> = {
   name: 'ajo_contribution',
@@ -156,12 +157,11 @@ export const contribution: PayablePurpose<RoundRef, CircleRow> = {
     };
   },
 
-  reserve: mirror,
-  release: mirror,
+  reserve: mirrorUnpaid,
+  release: mirrorUnpaid,
 
   async settle(tx, payment, circle) {
-    const tally = await mirrorPayment(tx, payment, circle);
-    const round = await loadRound(tx, circle.id, (payment.recipient as RoundRef).round);
+    const { round, isFull } = await mirrorAndRecount(tx, payment, circle);
     await postLine(
       tx,
       circle.conversationId,
@@ -169,13 +169,12 @@ export const contribution: PayablePurpose<RoundRef, CircleRow> = {
       payment.fromUserId!,
     );
 
-    const completes =
-      circle.state === 'running' && !round.release && tally?.paidCount === circle.memberCount;
+    const completes = circle.state === 'running' && !round.release && isFull;
     await (completes ? releaseRound(tx, circle, round, 'full') : emptyPot(tx, circle, round));
   },
 
   async reverse(tx, payment, circle) {
-    await mirrorPayment(tx, payment, circle);
+    await mirrorAndRecount(tx, payment, circle);
     const line = `The bank reversed ${payment.fromLabel}'s payment for round ${payment.recipient.round}`;
     await postLine(tx, circle.conversationId, line, payment.fromUserId!);
   },

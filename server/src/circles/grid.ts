@@ -1,11 +1,17 @@
 import { type Circle, type CircleRound, dueDateOf } from '@zagaye/contract';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { payments } from '../payments/tables';
 import type { Context } from '../platform/context';
 import { statement } from '../platform/database';
 import { enterCircle, given, inRound, loadCircle, loadMembers } from './access';
-import { cellReader } from './cells';
-import { circlePayouts, circleRounds, type CircleRow, contributions } from './tables';
+import { unpaidState } from './cells';
+import {
+  circleMembers,
+  circlePayouts,
+  circleRounds,
+  type CircleRow,
+  contributions,
+} from './tables';
 
 const selectPots = statement((db) =>
   db
@@ -27,17 +33,28 @@ const selectPots = statement((db) =>
     .orderBy(circleRounds.round),
 );
 
-const selectTakenCells = statement((db) =>
+// A row a round: 2,500 rows of cells would cost more to send and parse than to find.
+const selectColumns = statement((db) =>
   db
     .select({
-      round: contributions.round,
-      userId: contributions.userId,
-      paymentId: contributions.paymentId,
-      paidAt: contributions.paidAt,
-      refunded: contributions.refunded,
+      paid: sql<
+        boolean[]
+      >`json_agg(${contributions.paidAt} is not null order by ${circleMembers.position})`,
+      marks: sql<
+        CircleRound['marks']
+      >`json_agg(${contributions.mark} order by ${circleMembers.position})`,
     })
     .from(contributions)
-    .where(and(eq(contributions.circleId, given.circleId), isNotNull(contributions.paymentId))),
+    .innerJoin(
+      circleMembers,
+      and(
+        eq(circleMembers.circleId, given.circleId),
+        eq(circleMembers.userId, contributions.userId),
+      ),
+    )
+    .where(eq(contributions.circleId, given.circleId))
+    .groupBy(contributions.round)
+    .orderBy(contributions.round),
 );
 
 export const presentHead = (circle: CircleRow) => ({
@@ -66,14 +83,14 @@ async function presentCircle(
 ): Promise<Circle> {
   const now = ctx.clock.now();
   const pots = await selectPots(ctx, { circleId: circle.id });
-  const taken = await selectTakenCells(ctx, { circleId: circle.id });
-  const cells = new Map(taken.map((cell) => [cell.round + cell.userId, cell]));
+  const columns = await selectColumns(ctx, { circleId: circle.id });
+  const unstarted = { paid: members.map(() => false), marks: members.map(() => null) };
 
   const rounds = members.map(({ position: round, userId: collectorId }): CircleRound => {
     const dueDate = dueDateOf(circle, round);
     const { release = null, paidOutKobo = 0, delayed = null } = pots[round - 1] ?? {};
-    const read = cellReader(circle, { round, dueDate }, now);
-    const column = members.map(({ userId }) => read(cells.get(round + userId)));
+    const { paid, marks } = columns[round - 1] ?? unstarted;
+    const unpaid = unpaidState(ctx, circle, { round, dueDate });
     return {
       round,
       dueDate,
@@ -81,8 +98,8 @@ async function presentCircle(
       paidOutKobo,
       release,
       payout: delayed === null ? null : delayed ? 'delayed' : 'sending',
-      states: column.map((cell) => cell.state),
-      marks: column.map((cell) => cell.mark),
+      states: paid.map((isPaid) => (isPaid ? 'paid' : unpaid)),
+      marks,
     };
   });
   return { ...presentHead(circle), members, rounds, asOf: now.toISOString() };

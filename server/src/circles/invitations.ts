@@ -71,5 +71,5 @@ export const leaveCircle = (ctx: Context, userId: string, circleId: string) =>
       line,
     );
     await startIfAgreed(tx, circle);
-    await announce(tx, circleId, { formerIds: [userId] });
+    await announce(tx, circleId, [userId]);
   });

@@ -16,13 +16,8 @@ const turn = alias(circleMembers, 'turn');
 const organiser = alias(users, 'organiser');
 const collector = alias(users, 'collector');
 
-const selectPage = statement((db) => {
-  const tally = selectTally(db, { circleId: circles.id, round: circles.currentRound }).as('tally');
-  const accepted = db
-    .select({ count: count().as('accepted_count') })
-    .from(circleMembers)
-    .where(and(eq(circleMembers.circleId, circles.id), eq(circleMembers.accepted, true)))
-    .as('acceptances');
+/** My part in each circle of one page, so that nothing more is worked out for the others. */
+function selectMyParts(db: Context['db']) {
   const unpaid = db
     .select({ round: contributions.round, paymentId: contributions.paymentId })
     .from(contributions)
@@ -41,25 +36,15 @@ const selectPage = statement((db) => {
 
   return db
     .select({
-      circle: circles,
-      open,
-      organiserName: organiser.displayName,
-      collectorName: collector.displayName,
-      acceptedCount: accepted.count,
-      paidCount: tally.paidCount,
-      waitingFor: tally.waitingFor,
+      circleId: me.circleId,
       position: me.position,
       accepted: me.accepted,
       unpaidRound: unpaid.round,
       paymentId: unpaid.paymentId,
+      open: open.as('is_open'),
     })
     .from(me)
     .innerJoin(circles, eq(circles.id, me.circleId))
-    .innerJoin(organiser, eq(organiser.id, circles.organiserId))
-    .innerJoin(turn, and(eq(turn.circleId, circles.id), eq(turn.position, circles.currentRound)))
-    .innerJoin(collector, eq(collector.id, turn.userId))
-    .crossJoinLateral(tally)
-    .crossJoinLateral(accepted)
     .leftJoinLateral(unpaid, sql`true`)
     .where(
       and(
@@ -68,7 +53,41 @@ const selectPage = statement((db) => {
       ),
     )
     .orderBy(desc(open), desc(circles.serial))
-    .limit(sql.placeholder('rows'));
+    .limit(sql.placeholder('rows'))
+    .as('mine');
+}
+
+const selectPage = statement((db) => {
+  const mine = selectMyParts(db);
+  const tally = selectTally(db, { circleId: circles.id, round: circles.currentRound }).as('tally');
+  const accepted = db
+    .select({ count: count().as('accepted_count') })
+    .from(circleMembers)
+    .where(and(eq(circleMembers.circleId, circles.id), eq(circleMembers.accepted, true)))
+    .as('acceptances');
+
+  return db
+    .select({
+      circle: circles,
+      organiserName: organiser.displayName,
+      collectorName: collector.displayName,
+      acceptedCount: accepted.count,
+      paidCount: tally.paidCount,
+      waitingFor: tally.waitingFor,
+      open: mine.open,
+      position: mine.position,
+      accepted: mine.accepted,
+      unpaidRound: mine.unpaidRound,
+      paymentId: mine.paymentId,
+    })
+    .from(mine)
+    .innerJoin(circles, eq(circles.id, mine.circleId))
+    .innerJoin(organiser, eq(organiser.id, circles.organiserId))
+    .innerJoin(turn, and(eq(turn.circleId, circles.id), eq(turn.position, circles.currentRound)))
+    .innerJoin(collector, eq(collector.id, turn.userId))
+    .crossJoinLateral(tally)
+    .crossJoinLateral(accepted)
+    .orderBy(desc(mine.open), desc(circles.serial));
 });
 
 const PageKey = z.tuple([z.boolean(), z.int()]);

@@ -131,7 +131,7 @@ async function reviewPot(tx: Tx, payment: PaymentRow, circle: CircleRow) {
   if (payment.refundOf) {
     await tx.db
       .update(contributions)
-      .set({ refunded: payment.state === 'succeeded' })
+      .set({ mark: payment.state === 'succeeded' ? 'refunded' : null })
       .where(
         and(
           inRound(contributions, outflowOf(payment)),

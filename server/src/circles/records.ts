@@ -3,7 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { type PaymentRow, payments } from '../payments/tables';
 import type { Context } from '../platform/context';
 import { enterCircle, loadRound } from './access';
-import { cellReader } from './cells';
+import { unpaidState } from './cells';
 import {
   circleMembers,
   circlePayouts,
@@ -42,7 +42,7 @@ export async function loadRecords(
     .orderBy(payments.serial);
 
   return rounds.map(({ round, dueDate, releasedAt }) => {
-    const read = cellReader(circle, { round, dueDate }, ctx.clock.now());
+    const unpaid = unpaidState(ctx, circle, { round, dueDate });
     return {
       releasedAt: releasedAt?.toISOString() ?? null,
       contributions: cells
@@ -52,7 +52,8 @@ export async function loadRecords(
           round,
           userId: cell.userId,
           paymentId: cell.paymentId,
-          ...read(cell),
+          state: cell.paidAt ? 'paid' : unpaid,
+          mark: cell.mark,
           paidAt: cell.paidAt?.toISOString() ?? null,
           reference,
         })),

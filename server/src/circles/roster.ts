@@ -1,7 +1,8 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { isSignedUp } from '../accounts/people';
 import { users } from '../accounts/tables';
-import { refuseIfBlocked } from '../chat/blocks';
+import { blockBetween } from '../chat/blocks';
+import { blocks } from '../chat/tables';
 import type { Context, Tx } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { circleMembers } from './tables';
@@ -18,10 +19,17 @@ export async function checkRoster(
 ) {
   if (!memberIds.includes(organiserId)) throw badMembers('The organiser must have a turn too');
 
-  const withAccounts = await ctx.db.$count(users, and(inArray(users.id, inviteeIds), isSignedUp));
-  if (withAccounts < inviteeIds.length)
+  const invitees = await ctx.db
+    .selectDistinctOn([users.id], { name: users.displayName, blockerId: blocks.blockerId })
+    .from(users)
+    .leftJoin(blocks, blockBetween(sql`${organiserId}`, users.id))
+    .where(and(inArray(users.id, inviteeIds), isSignedUp));
+  if (invitees.length < inviteeIds.length)
     throw badMembers('Everyone you invite needs a Zagaye account');
-  for (const inviteeId of inviteeIds) await refuseIfBlocked(ctx, organiserId, inviteeId);
+
+  const blocked = invitees.find(({ blockerId }) => blockerId);
+  if (blocked)
+    throw new Refusal('forbidden', `You can't invite ${blocked.name}`, { field: 'memberIds' });
 }
 
 /** Writes the whole payout order afresh, so that positions always run from 1 without a gap. */

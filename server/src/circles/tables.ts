@@ -1,4 +1,4 @@
-import type { Circle, CircleRound } from '@zagaye/contract';
+import type { CellMark, Circle, CircleRound } from '@zagaye/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -100,7 +100,7 @@ export const circleRounds = pgTable(
 );
 export type RoundRow = typeof circleRounds.$inferSelect;
 
-/** A cell of the grid. Lateness is never stored: it follows from the round's date and the clock. */
+/** A cell of the grid. Whether an unpaid one is late follows from its date and the clock. */
 export const contributions = pgTable(
   'contributions',
   {
@@ -111,7 +111,7 @@ export const contributions = pgTable(
     paymentId: uuid().references(() => payments.id),
     /** When the member confirmed it, so that a slow bank never makes her late. */
     paidAt: timeColumn(),
-    refunded: boolean().notNull().default(false),
+    mark: text().$type<CellMark>(),
   },
   (cell) => [
     primaryKey({ columns: [cell.circleId, cell.round, cell.userId] }),

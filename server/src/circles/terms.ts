@@ -175,5 +175,5 @@ export const updateCircle = (
       await describeConversation(tx, circle.conversationId, { title: name });
     }
     const formerIds = await changeTerms(tx, circle, members, me, changes);
-    await announce(tx, circleId, { formerIds });
+    await announce(tx, circleId, formerIds);
   });
