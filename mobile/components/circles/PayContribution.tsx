@@ -7,19 +7,34 @@ import {
 } from '@zagaye/contract';
 import { Banner, Button, Text } from '@/components/ui';
 import { useAppNavigation, useOnline } from '@/hooks';
+import { useTightFit } from '@/hooks/circles';
 import { lookAt, nameAt, type CircleView } from '@/utils/circles/view';
 import { dueWords, latenessWords, unbroken, weekdayWords } from '@/utils/circles/words';
 
-function owedWords(view: CircleView, column: CircleRound, late: boolean) {
-  const { circle, today } = view;
+/** What the button pays, and then its deadline or who receives it. */
+function owedPhrases(view: CircleView, column: CircleRound, late: boolean) {
+  const { circle, me, today } = view;
   const { round, dueDate } = column;
   const owed = `${formatNaira(circle.amountKobo)} for round ${round}`;
+  if (!late) {
+    return [
+      `${owed}, due ${dueWords(dueDate, today)}`,
+      `late from ${weekdayWords(lateDateOf(dueDate))}`,
+    ];
+  }
+
   const receiver = creditorOf(circle, column) ? nameAt(view, round, 'you') : 'the pot';
-  const deadline = unbroken(`late from ${weekdayWords(lateDateOf(dueDate))}`);
-  return late
-    ? `${owed}, ${latenessWords(dueDate, today)} · ${unbroken('goes to ')}${receiver}`
-    : `${owed}, due ${dueWords(dueDate, today)} · ${deadline}`;
+  const roundsOwed = circle.rounds.filter(
+    (other) => other.dueDate <= today && other.states[me.position - 1] !== 'paid',
+  ).length;
+  const inAll =
+    roundsOwed > 1
+      ? ` · ${unbroken(`you owe ${formatNaira(roundsOwed * circle.amountKobo)} in all`)}`
+      : '';
+  return [`${owed}, ${latenessWords(dueDate, today)}`, `goes to ${receiver}${inAll}`];
 }
+
+const ONE_LINE_CHARACTERS = 54;
 
 interface PayContributionProps {
   view: CircleView;
@@ -32,6 +47,7 @@ export function PayContribution({ view, onLeave }: PayContributionProps) {
   const { circle, me, today } = view;
   const navigation = useAppNavigation();
   const online = useOnline();
+  const { narrow } = useTightFit();
   const column = nextUnpaidRound(circle, me.position);
   if (!column) return <Banner tone="paid" message="You have paid every round." />;
 
@@ -54,6 +70,8 @@ export function PayContribution({ view, onLeave }: PayContributionProps) {
       />
     );
 
+  const phrases = owedPhrases(view, column, look === 'late');
+
   function pay() {
     onLeave?.();
     navigation.navigate('PaymentConfirm', {
@@ -65,7 +83,7 @@ export function PayContribution({ view, onLeave }: PayContributionProps) {
     <>
       <Button label="Pay my contribution" disabled={!online} onPress={pay} />
       <Text variant="footnote" tone={look === 'late' ? 'late' : 'secondary'} align="center">
-        {owedWords(view, column, look === 'late')}
+        {phrases.join(narrow || phrases.join('').length > ONE_LINE_CHARACTERS ? '\n' : ' · ')}
       </Text>
     </>
   );

@@ -51,5 +51,10 @@ export function RunningCircle({ view, header, onOpen }: RunningCircleProps) {
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
-    top: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+    top: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.xs,
+      paddingBottom: spacing.sm,
+    },
   });

@@ -5,15 +5,15 @@ import { Card, IconDisc, Row, Stack, Text } from '@/components/ui';
 import { useTightFit } from '@/hooks/circles';
 import { useStyles, type Theme } from '@/theme';
 import { memberAt, nameAt, roundAt, type CircleView } from '@/utils/circles/view';
-import { dueWords } from '@/utils/circles/words';
+import { turnWords } from '@/utils/circles/words';
 import { Progress } from './Progress';
 import type { OpenSheet } from './sheets/subject';
 
 function myTurnWords(view: CircleView) {
-  const { release, payout, paidOutKobo, dueDate } = roundAt(view, view.me.position);
+  const { release, payout, paidOutKobo } = roundAt(view, view.me.position);
   if (payout) return 'Your payout is on its way';
   if (release) return `You collected ${formatNaira(paidOutKobo)}`;
-  return `Your turn: ${view.me.position === view.circle.currentRound ? 'now' : dueWords(dueDate, view.today)}`;
+  return turnWords(view.circle, view.me.position, view.today);
 }
 
 interface TurnCardProps {
@@ -69,7 +69,7 @@ function FinishedCard({ view, onOpen }: TurnCardProps) {
             Finished
           </Text>
           <Text variant="title">
-            {owedKobo ? `${formatNaira(owedKobo)} is still owed` : 'Everyone is level'}
+            {owedKobo ? `${formatNaira(owedKobo)} still owed` : 'Everyone is level'}
           </Text>
           <Text variant="footnote" tone="secondary">
             {myTurnWords(view)}

@@ -1,4 +1,10 @@
-import { formatDueDate, formatNaira, type CellLook, type Circle } from '@zagaye/contract';
+import {
+  dueDateOf,
+  formatDueDate,
+  formatNaira,
+  type CellLook,
+  type Circle,
+} from '@zagaye/contract';
 import { daysUntil, formatDay, formatTime } from '../dates';
 import { counted } from '../words';
 
@@ -41,6 +47,17 @@ type Terms = Pick<Circle, 'amountKobo' | 'frequency' | 'memberCount' | 'startDat
 /** "monthly for 6 months from 31 Jan". */
 export const scheduleWords = ({ frequency, memberCount, startDate }: Terms, today: string) =>
   `${frequency} for ${counted(memberCount, frequency === 'weekly' ? 'week' : 'month')} from ${dateWords(startDate, today)}`;
+
+/** When a member collects, for a turn that has not been released yet. */
+export function turnWords(
+  circle: Terms & Pick<Circle, 'state' | 'currentRound'>,
+  position: number,
+  today: string,
+) {
+  if (circle.state === 'running' && position === circle.currentRound) return 'Your turn: now';
+  const dueDate = dueDateOf(circle, position);
+  return `Your turn: ${dueDate < today ? `round ${position}` : dueWords(dueDate, today)}`;
+}
 
 export const rateWords = ({ amountKobo, frequency }: Terms) =>
   `${formatNaira(amountKobo)} ${frequency}`;

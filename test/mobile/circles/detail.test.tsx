@@ -44,7 +44,7 @@ describe('paying', () => {
 
   test('arrears come first, and name who receives them', async () => {
     const { navigation } = await openCircle({}, (circle) => leaveUnpaid(circle, 3, 5));
-    shows('₦20,000 for round 3, 7 days late · goes to Hauwa');
+    shows('₦20,000 for round 3, 7 days late\ngoes to Hauwa · you owe ₦40,000 in all');
     await tap('Pay my contribution');
     expect(navigation.getCurrentRoute().params.request.recipient.round).toBe(3);
   });
@@ -191,7 +191,7 @@ describe('an invitation', () => {
     await tap('Accept and join');
 
     expect(phone.api.callsTo(routes.acceptCircle)).toEqual([{ id: circle.id, termsVersion: 1 }]);
-    shows('Read them again.', '₦21,000 weekly');
+    shows(/The terms have changed/, '₦21,000 weekly');
   });
 
   test('that was withdrawn shows nothing of the circle', async () => {

@@ -2,7 +2,7 @@ import { CIRCLE_LIMITS, type Person } from '@zagaye/contract';
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { PeoplePicker } from '@/components/people';
+import { PeoplePicker, togglePerson } from '@/components/people';
 import { Sheet } from '@/components/shared';
 import { Button, Field, useToast } from '@/components/ui';
 import { useMe } from '@/hooks';
@@ -39,8 +39,8 @@ export function PayoutOrder({ members, onChange, dateOf, error }: PayoutOrderPro
   }
 
   function toggle(person: Person) {
-    if (members.some(({ id }) => id === person.id)) onChange(without(person));
-    else if (members.length < CIRCLE_LIMITS.maxMembers) onChange([...members, person]);
+    const toggled = togglePerson(members, person);
+    if (toggled.length <= CIRCLE_LIMITS.maxMembers) onChange(toggled);
     else toast.error(`A circle can have ${CIRCLE_LIMITS.maxMembers} members at most`);
   }
 

@@ -78,8 +78,14 @@ export function FormingCircle({ view, header }: FormingCircleProps) {
   );
 
   if (!me.accepted) {
+    // New terms get a new page, which opens at its top, where it says so.
     return (
-      <Screen scroll header={header} footer={<InvitationAnswer view={view} />}>
+      <Screen
+        key={circle.termsVersion}
+        scroll
+        header={header}
+        footer={<InvitationAnswer view={view} />}
+      >
         {circle.termsVersion !== firstSeenVersion && (
           <Banner message="The terms have changed. Read them again before you accept." />
         )}

@@ -1,6 +1,7 @@
 import type { CellLook } from '@zagaye/contract';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/components/ui';
+import { useTightFit } from '@/hooks/circles';
 import { useStyles, type Theme } from '@/theme';
 import { LOOK_WORDS } from '@/utils/circles/words';
 import { CellTile, CollectorStar } from './CellTile';
@@ -13,17 +14,18 @@ interface LegendProps {
 /** Screen readers skip it, since each cell says its own state. */
 export function Legend({ cancelled }: LegendProps) {
   const styles = useStyles(createStyles);
+  const { narrow } = useTightFit();
   const looks: CellLook[] = cancelled ? ['paid', 'refunded'] : ['paid', 'paid_late', 'due', 'late'];
   const entries = [
     ...looks.map((look) => ({ words: LOOK_WORDS[look], symbol: <CellTile small look={look} /> })),
     { words: 'Collects', symbol: <CollectorStar /> },
   ];
   return (
-    <View aria-hidden style={styles.legend}>
+    <View aria-hidden style={[styles.legend, cancelled && styles.last]}>
       {entries.map(({ words, symbol }) => (
         <Row key={words} gap="xs">
           {symbol}
-          <Text variant="caption" tone="secondary">
+          <Text variant={narrow ? 'micro' : 'caption'} weight="regular" tone="secondary">
             {words}
           </Text>
         </Row>
@@ -34,6 +36,7 @@ export function Legend({ cancelled }: LegendProps) {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
+    last: { paddingBottom: spacing.md },
     legend: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -1,8 +1,8 @@
-import { dueDateOf, formatNaira, potKoboOf, type CircleSummary } from '@zagaye/contract';
+import { formatNaira, potKoboOf, type CircleSummary } from '@zagaye/contract';
 import { Card, Pill } from '@/components/ui';
 import { firstName } from '@/utils/circles/names';
 import type { Need } from '@/utils/circles/needs';
-import { circleWords, dueWords } from '@/utils/circles/words';
+import { circleWords, turnWords } from '@/utils/circles/words';
 import { Progress } from '../Progress';
 import { CircleTitle } from './CircleTitle';
 
@@ -15,7 +15,7 @@ function roundWords({ currentRound, memberCount, collectorName, me }: CircleSumm
 function myTurnWords(circle: CircleSummary, today: string) {
   const { me, currentRound, tally } = circle;
   if (circle.state === 'forming' || me.position > currentRound)
-    return `Your turn: ${dueWords(dueDateOf(circle, me.position), today)}`;
+    return turnWords(circle, me.position, today);
   if (me.position < currentRound) return 'You have had your turn';
   const pot = formatNaira(potKoboOf(circle));
   if (!tally.waitingFor) return `${pot} when all pay`;

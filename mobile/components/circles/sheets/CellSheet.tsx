@@ -1,6 +1,6 @@
-import { creditorOf, formatNaira, lateDateOf } from '@zagaye/contract';
+import { creditorOf, formatNaira, lateDateOf, nextUnpaidRound } from '@zagaye/contract';
 import { Sheet } from '@/components/shared';
-import { Button, Card, DetailRow, Divider, Row, Text } from '@/components/ui';
+import { Banner, Button, Card, DetailRow, Divider, Row, Text } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { useGetCircleRoundQuery } from '@/store/circles';
 import { lookAt, memberAt, nameAt, roundAt } from '@/utils/circles/view';
@@ -25,6 +25,7 @@ export function CellSheet({ view, round, position, onClose }: CellSheetProps) {
   const column = roundAt(view, round);
   const look = lookAt(view, round, position);
   const owing = look === 'due' || look === 'late';
+  const oldestUnpaid = nextUnpaidRound(circle, position)?.round;
   const hasPayment = !owing && look !== 'upcoming';
 
   const record = useGetCircleRoundQuery({ id: circle.id, round }, { skip: !hasPayment });
@@ -76,6 +77,9 @@ export function CellSheet({ view, round, position, onClose }: CellSheetProps) {
         {paidAt ? <DetailRow label="Paid on" value={formatDateTime(paidAt)} /> : null}
         {reference ? <DetailRow label="Reference" value={formatReference(reference)} /> : null}
       </Card>
+      {owing && member === me && oldestUnpaid !== round && (
+        <Banner message={`Pay round ${oldestUnpaid} first.`} />
+      )}
       {hasPayment && <RecordState query={record} />}
     </Sheet>
   );

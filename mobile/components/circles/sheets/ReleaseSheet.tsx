@@ -21,10 +21,7 @@ export function ReleaseSheet({ view, round, onClose }: CircleSheetProps & { roun
   return (
     <PinSheet visible title={`Release round ${round} early`} onSubmit={submit} onClose={onClose}>
       <Card>
-        <DetailRow
-          label={`Goes to ${collector} now`}
-          value={formatNaira(paid.length * amountKobo)}
-        />
+        <DetailRow label="Paid out now" value={formatNaira(paid.length * amountKobo)} />
         <DetailRow label="Shortfall" value={formatNaira(unpaid.length * amountKobo)} tone="late" />
         <Text variant="footnote" tone="secondary">
           <Text weight="semibold" tone="text">
