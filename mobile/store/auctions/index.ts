@@ -1,7 +1,7 @@
 import type { Auction } from '@zagaye/contract';
 import { stockChanged } from '../market';
 import { itemsOf, replaceItem } from '../pages';
-import type { AppDispatch, RootState, StoreArea } from '../types';
+import type { AppDispatch, StoreArea } from '../types';
 import { auctionsApi } from './api';
 
 export const {
@@ -15,21 +15,20 @@ export const {
 const { getAuction, createAuction } = auctionsApi.endpoints;
 const { invalidateTags, updateQueryData } = auctionsApi.util;
 
-type Store = { dispatch: AppDispatch; getState: () => RootState };
-
-function keepIfNewer(auction: Auction, { dispatch, getState }: Store) {
-  // A first read may be on its way with an older state.
-  const hasNothingToUpdate = !getAuction.select({ id: auction.id })(getState()).data;
-  if (hasNothingToUpdate) dispatch(invalidateTags([{ type: 'Auction', id: auction.id }]));
-
-  const isOlder = (known: Auction) => known.id === auction.id && known.version < auction.version;
+function keepIfNewer(auction: Auction, { dispatch }: { dispatch: AppDispatch }) {
+  const { id, shopId, version } = auction;
+  const isOlder = (known: Auction) => known.id === id && known.version < version;
+  let isKnown = false;
   dispatch(
-    updateQueryData('getAuction', { id: auction.id }, (known) =>
-      isOlder(known) ? auction : known,
-    ),
+    updateQueryData('getAuction', { id }, (known) => {
+      isKnown = true;
+      return isOlder(known) ? auction : known;
+    }),
   );
+  // A first read may be on its way with an older state.
+  if (!isKnown) dispatch(invalidateTags([{ type: 'Auction', id }]));
   dispatch(
-    updateQueryData('listAuctions', { shopId: auction.shopId }, (list) => {
+    updateQueryData('listAuctions', { shopId }, (list) => {
       if (itemsOf(list).some(isOlder)) replaceItem(list, auction);
     }),
   );

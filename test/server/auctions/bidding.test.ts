@@ -1,7 +1,5 @@
 import { after, type Auction, endAfterBid, MINUTE_MS, naira, routes } from '@zagaye/contract';
-import { eq } from 'drizzle-orm';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { auctions } from '../../../server/src/auctions/tables';
 import { type Member, useWorld } from '../../support/server';
 import { join, openRoom } from '../rooms/fixtures';
 import { bid, reread, runDownTo, startAuction } from './fixtures';
@@ -82,10 +80,10 @@ describe('a bid', () => {
 
   it('is refused after the end, and a read ends the auction, before any sweep has run', async () => {
     await bid(ada, auction, 5_000);
-    await world.ctx.db
-      .update(auctions)
-      .set({ endsAt: world.now() })
-      .where(eq(auctions.id, auction.id));
+    await world.ctx.pool.query('update auctions set ends_at = $1 where id = $2', [
+      world.now(),
+      auction.id,
+    ]);
 
     expect((await bid(tunde, auction, 9_000)).error?.message).toBe('This auction has ended.');
     const [one, other] = await Promise.all([reread(ada, auction), reread(tunde, auction)]);
