@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { Fragment, type ComponentType } from 'react';
 import { auctionsScreens } from '@/screens/auctions';
 import { chatsScreens } from '@/screens/chats';
 import { circlesScreens } from '@/screens/circles';
@@ -9,6 +9,7 @@ import { ordersScreens } from '@/screens/orders';
 import { profileScreens } from '@/screens/profile';
 import { roomsScreens } from '@/screens/rooms';
 import { walletScreens } from '@/screens/wallet';
+import { pathOf } from './links';
 import { Tabs } from './Tabs';
 import type { Screens, StackParams } from './types';
 import { useNotifications } from './useNotifications';
@@ -31,7 +32,16 @@ const screens: Screens<StackParams> = {
 export function SignedInStack() {
   useNotifications();
   return (
-    <Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+    <Navigator
+      initialRouteName="Tabs"
+      screenOptions={{ headerShown: false }}
+      // A link can point an open screen at another chat or order, where nothing typed may follow.
+      screenLayout={({ route, children }) => (
+        <Fragment key={route.name === 'Tabs' ? route.name : pathOf({ routes: [route] })}>
+          {children}
+        </Fragment>
+      )}
+    >
       {Object.entries(screens).map(([name, component]) => (
         <Screen key={name} name={name} component={component as ComponentType} />
       ))}

@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { routes } from '@zagaye/contract';
 import { openStall, YABA } from '../server/orders/stall';
 import type { World } from '../support/server/world';
-import { enterPin, expect, openTab, shown, test } from './support';
+import { enterPin, expect, openTab, shown, stallSocket, test } from './support';
 import type { Phones } from './support/phones';
 
 const tap = (place: Page | Locator, name: string) =>
@@ -164,4 +164,16 @@ test('a delivery charge set while the buyer is confirming pays nothing until she
 
   await expect(shown(amaka, 'The total is now ₦11,500')).toBeVisible();
   expect(await stall.balances()).toEqual({ buyer: 50_000, seller: 0 });
+});
+
+test('the card turns paid even when the socket has silently died', async ({ world, phones }) => {
+  const { buyer, ...stall } = await openStall(world);
+  const { conversationId } = await stall.order();
+  const amaka = await phones.open(buyer, { path: `/chats/${conversationId}` });
+  await tap(amaka, 'Pay ₦10,000');
+  await expect(shown(amaka, '₦150')).toBeVisible();
+  await stallSocket(amaka, 'everything');
+  await enterPin(amaka, buyer.pin);
+  await tap(amaka, 'Back to chat');
+  await expect(card(amaka)).toContainText('Confirm receipt');
 });

@@ -24,6 +24,7 @@ export function OrderRow({ order, party, now }: OrderRowProps) {
     <ListRow
       title={otherSideOf(order, party)}
       subtitle={facts.filter(Boolean).join(' · ')}
+      subtitleLines={2}
       leading={
         party === 'seller' ? (
           <PersonAvatar person={order.buyer} />

@@ -1,7 +1,8 @@
-import { PIN_RULES, SECOND_MS, type QuoteRequest, type Quote } from '@zagaye/contract';
+import { PIN_RULES, type QuoteRequest, type Quote } from '@zagaye/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Banner, PinPad, QueryState, Stack } from '@/components/ui';
-import { useAppNavigation, useMe, useNow, useOnline } from '@/hooks';
+import { Banner, PinPad, QueryState, Stack, TextLink } from '@/components/ui';
+import { useAppNavigation, useOnline } from '@/hooks';
+import { usePinLock } from '@/hooks/profile/usePinLock';
 import { useQuotePaymentQuery } from '@/store/wallet';
 import { isOutcomeUnknown, type Failure } from '@/utils/errors';
 import { QuoteSummary } from './QuoteSummary';
@@ -22,8 +23,7 @@ interface ConfirmWithPinProps {
 export function ConfirmWithPin({ request, refusal, busy, onPay, onReturn }: ConfirmWithPinProps) {
   const navigation = useAppNavigation();
   const online = useOnline();
-  const { pinLockedUntil } = useMe();
-  const now = useNow(10 * SECOND_MS);
+  const lockedUntil = usePinLock(refusal);
   const query = useQuotePaymentQuery(request, { refetchOnMountOrArgChange: true });
 
   const [firstTotal, setFirstTotal] = useState<number>();
@@ -47,13 +47,11 @@ export function ConfirmWithPin({ request, refusal, busy, onPay, onReturn }: Conf
     return <RefusalNotice error={query.error} />;
   if (!query.data && !online) return offline;
 
-  const lockedUntil = refusal?.code === 'pin_locked' ? refusal.until : pinLockedUntil;
-  const lock = lockedUntil &&
-    new Date(lockedUntil) > now && {
-      code: 'pin_locked',
-      message: `Too many wrong PINs. Payments are locked for ${PIN_RULES.lockMinutes} minutes.`,
-      until: lockedUntil,
-    };
+  const lock = lockedUntil && {
+    code: 'pin_locked',
+    message: `Too many wrong PINs. Payments are locked for ${PIN_RULES.lockMinutes} minutes.`,
+    until: lockedUntil,
+  };
   const wrongPin = refusal?.code === 'wrong_pin';
   const shownElsewhere = wrongPin || refusal?.code === 'pin_locked';
 
@@ -71,7 +69,11 @@ export function ConfirmWithPin({ request, refusal, busy, onPay, onReturn }: Conf
             <QuoteSummary quote={quote} purpose={request.purpose} />
             {notice && !busy ? <RefusalNotice error={notice} /> : null}
             {online ? null : offline}
-            <Stack fill />
+            <Stack fill align="center" justify="flex-end">
+              {wrongPin || lock ? (
+                <TextLink label="Forgot PIN?" onPress={() => navigation.navigate('ForgotPin')} />
+              ) : null}
+            </Stack>
             {obstacle && !busy ? null : (
               <PinPad
                 // Digits typed for one total must not finish paying another.

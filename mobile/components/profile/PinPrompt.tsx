@@ -1,14 +1,9 @@
-import { SECOND_MS } from '@zagaye/contract';
 import { useState } from 'react';
 import { PinPad, Stack, TextLink } from '@/components/ui';
-import { useNow } from '@/hooks';
+import { usePinLock } from '@/hooks/profile/usePinLock';
 import { haptics } from '@/services/device';
-import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session';
 import { formatTime } from '@/utils/dates';
 import { toFailure, type Failure } from '@/utils/errors';
-
-const LOCK_CHECK_MS = 5 * SECOND_MS;
 
 interface PinPromptProps {
   /** The prompt above the dots. */
@@ -21,8 +16,6 @@ interface PinPromptProps {
 
 /** Asks for the account's PIN, and shows a wrong one, the tries left and the lock. */
 export function PinPrompt({ title, onSubmit, onForgot }: PinPromptProps) {
-  const now = useNow(LOCK_CHECK_MS);
-  const knownLock = useAppSelector(selectUser)?.pinLockedUntil;
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure>();
 
@@ -39,11 +32,9 @@ export function PinPrompt({ title, onSubmit, onForgot }: PinPromptProps) {
   }
 
   const metLock = failure?.code === 'pin_locked';
-  const until = metLock ? failure.until : knownLock;
+  const until = usePinLock(failure);
   const lockMessage =
-    until && new Date(until) > now
-      ? `Too many wrong PINs. Your PIN is locked until ${formatTime(until)}.`
-      : undefined;
+    until && `Too many wrong PINs. Your PIN is locked until ${formatTime(until)}.`;
 
   return (
     <Stack align="center">

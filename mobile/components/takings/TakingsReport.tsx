@@ -13,6 +13,7 @@ import {
 import { useTheme } from '@/theme';
 import { formatRelativeDay } from '@/utils/dates';
 import { counted } from '@/utils/words';
+import { BigAmount } from './BigAmount';
 import { DayBars } from './DayBars';
 
 const LIST_DAYS_UP_TO = 31;
@@ -45,9 +46,7 @@ export function TakingsReport({ summary, now, onPickDay }: TakingsReportProps) {
           <Text variant="overline" tone="secondary">
             You received
           </Text>
-          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-            {formatNaira(summary.netKobo)}
-          </Text>
+          <BigAmount size="display" kobo={summary.netKobo} />
         </Stack>
         {days.length > 1 && <DayBars days={days} height={sizes.thumbnail.lg} />}
       </Card>

@@ -5,6 +5,7 @@ import { useAppNavigation, useNow } from '@/hooks';
 import { useGetSalesSummaryQuery } from '@/store/orders/api';
 import { useStyles, useTheme, type Theme } from '@/theme';
 import { counted } from '@/utils/words';
+import { BigAmount } from './BigAmount';
 import { DayBars } from './DayBars';
 import { periodAround } from './periods';
 
@@ -34,9 +35,7 @@ export function TodayCard() {
           </Text>
           <Icon name="chevron-forward" size="xs" tone="secondary" />
         </Row>
-        <Text variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
-          {today ? formatNaira(today.netKobo) : '₦–'}
-        </Text>
+        <BigAmount size="largeTitle" kobo={today?.netKobo} />
         <Text variant="footnote" tone="secondary">
           {today
             ? describeDay(today)

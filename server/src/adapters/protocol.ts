@@ -44,6 +44,9 @@ const posting = {
   amountKobo: z.int().positive(),
 };
 
+// Other banks write this text, and PostgreSQL can't store all that they might put in it.
+const foreignText = z.string().overwrite((text) => text.replace(/\p{Cc}+/gu, ' ').trim());
+
 const Movement = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('transfer'),
@@ -55,15 +58,22 @@ const Movement = z.discriminatedUnion('type', [
     ...posting,
     status: z.enum(['pending', 'succeeded', 'reversed']),
     feeKobo: z.int().nonnegative(),
-    senderName: z.string(),
+    senderName: foreignText,
   }),
-  z.object({ type: z.literal('charge'), ...posting, description: z.string() }),
+  z.object({ type: z.literal('charge'), ...posting, description: foreignText }),
 ]);
+
+const StatementLine = Movement.or(
+  z.unknown().transform((given) => ({ type: 'unreadable' as const, given })),
+);
 
 export const BanksReply = z.object({ banks: z.array(Bank) });
 export const NameReply = z.object({ name: z.string().min(1).nullable() });
 export const BalancesReply = z.object({ balances: z.record(z.string(), z.int()) });
-export const StatementReply = z.object({ lines: z.array(Movement), cursor: z.string().nullable() });
+export const StatementReply = z.object({
+  lines: z.array(StatementLine),
+  cursor: z.string().nullable(),
+});
 
 export const WebhookEvent = z.discriminatedUnion('type', [
   ...Movement.options,

@@ -8,12 +8,13 @@ import { ledgerAccounts } from './tables';
 const NOT_OPEN_YET =
   "The bank hasn't opened this round's pot yet. Nothing was taken. Try again soon.";
 
-const selectAccount = statement((db) =>
+const withId = (db: Context['db']) =>
   db
     .select()
     .from(ledgerAccounts)
-    .where(eq(ledgerAccounts.id, sql.placeholder('accountId'))),
-);
+    .where(eq(ledgerAccounts.id, sql.placeholder('accountId')));
+const selectAccount = statement(withId);
+const lockAccount = statement((db) => withId(db).for('no key update'));
 
 /** An account that belongs to no user. The partner opens its side in `openPot`. */
 export const createPot = (tx: Tx) => createAccount(tx, 'pot');
@@ -29,8 +30,11 @@ export async function openPot(ctx: Context, accountId: string, name: string) {
   await linkToPartner(ctx, accountId, opening.accountRef);
 }
 
-/** What an account can pay out. It is below zero after a reversal that it could not cover. */
-export async function freeKobo(ctx: Context, accountId: string): Promise<number> {
-  const [account] = await selectAccount(ctx, { accountId });
+/**
+ * Locks an account and tells what it can pay out, which a charge could otherwise change meanwhile.
+ * It is below zero after a reversal that the account could not cover.
+ */
+export async function freeKobo(tx: Tx, accountId: string): Promise<number> {
+  const [account] = await lockAccount(tx, { accountId });
   return account!.netKobo - account!.reservedKobo;
 }

@@ -50,12 +50,17 @@ export const shipOrder = (ctx: Context, call: Call<{ note?: string }>) =>
   act(ctx, call, 'ship', (tx, order) => {
     const dueAt = after(tx.clock.now(), ORDER_RULES.completeAfterMs);
     const shippingNote = call.input.note || null;
-    return changeOrder(tx, order, { state: 'shipped', shippingNote, dueAt }, 'shipped');
+    return changeOrder(
+      tx,
+      order,
+      { state: 'shipped', setAside: [], shippingNote, dueAt },
+      'shipped',
+    );
   });
 
 export const confirmOrder = (ctx: Context, call: Call) =>
   act(ctx, call, 'confirm', (tx, order) =>
-    changeOrder(tx, order, { state: 'completed', dueAt: null }, 'received'),
+    changeOrder(tx, order, { state: 'completed', setAside: [], dueAt: null }, 'received'),
   );
 
 export const askRefund = (ctx: Context, call: Call<{ reason: string }>) =>

@@ -4,7 +4,6 @@ import { returnStock } from '../shops/stock';
 import { changeOrder } from './change';
 import type { OrderListener } from './listener';
 import type { OrderRecord } from './record';
-import { byItem } from './stock';
 
 /** Ends an order that nobody has paid for, or whose payment the bank took back. */
 export async function callOff(
@@ -14,7 +13,6 @@ export async function callOff(
   event: OrderEvent,
 ) {
   if (order.held) await listener(tx, order.id, 'cancelled');
-  const hasUnshippedStock = order.state === 'paid' || (order.state === 'pending' && order.held);
-  if (hasUnshippedStock) await returnStock(tx, byItem(order.lines));
-  return changeOrder(tx, order, { state: 'cancelled', dueAt: null }, event);
+  await returnStock(tx, order.setAside);
+  return changeOrder(tx, order, { state: 'cancelled', setAside: [], dueAt: null }, event);
 }

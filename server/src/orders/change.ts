@@ -18,6 +18,7 @@ import { searchWordsOf } from './search';
 import { orders } from './tables';
 
 const CHANGEABLE = [
+  'setAside',
   'fulfilment',
   'deliverTo',
   'deliveryKobo',
@@ -82,6 +83,8 @@ export async function changeOrder(
 
   await write(tx, {
     ...changed,
+    // The driver would write these as SQL arrays.
+    setAside: JSON.stringify(changed.setAside),
     timeline: JSON.stringify(timeline),
     searchWords: searchWordsOf(changed),
   });

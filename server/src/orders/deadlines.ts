@@ -2,7 +2,7 @@ import { isOrderDue, orderStateAt } from '@zagaye/contract';
 import { and, lte } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { transaction } from '../platform/database';
-import type { Sweep } from '../platform/sweeps';
+import { forEachDue, type Sweep } from '../platform/sweeps';
 import { callOff } from './cancel';
 import { changeOrder } from './change';
 import type { OrderListener } from './listener';
@@ -47,7 +47,6 @@ export const orderDeadlines = (listener: OrderListener): Sweep => ({
       .where(and(hasLiveDeadline(orders), lte(orders.dueAt, ctx.clock.now())))
       .orderBy(orders.dueAt)
       .limit(BATCH);
-    for (const { id } of due) await applyDeadline(ctx, listener, id);
-    return due.length;
+    return forEachDue(ctx, due, ({ id }) => applyDeadline(ctx, listener, id));
   },
 });

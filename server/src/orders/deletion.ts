@@ -34,4 +34,5 @@ export async function forgetOrdersOf({ db }: Tx, userId: string) {
       version: sql`${orders.version} + 1`,
     })
     .where(eq(orders.buyerId, userId));
+  await db.update(orders).set({ searchWords: '' }).where(eq(orders.sellerId, userId));
 }

@@ -35,9 +35,10 @@ export const orderPayment = (listener: OrderListener): OrderPurpose => ({
   },
 
   async reserve(tx, payment, order) {
-    await changeOrder(tx, order, { processing: 'payment', paymentId: payment.id });
+    const setAside = byItem(order.lines);
+    await changeOrder(tx, order, { processing: 'payment', paymentId: payment.id, setAside });
     // Last, because every buyer of an item queues for its row.
-    if (!order.held) await takeStock(tx, byItem(order.lines));
+    if (!order.held) await takeStock(tx, setAside);
   },
 
   async settle(tx, _payment, order) {
@@ -47,8 +48,9 @@ export const orderPayment = (listener: OrderListener): OrderPurpose => ({
   },
 
   async release(tx, _payment, order) {
-    if (!order.held) await returnStock(tx, byItem(order.lines));
-    await changeOrder(tx, order, { processing: null, paymentId: null }, 'payment_failed');
+    if (!order.held) await returnStock(tx, order.setAside);
+    const setAside = order.held ? order.setAside : [];
+    await changeOrder(tx, order, { processing: null, paymentId: null, setAside }, 'payment_failed');
   },
 
   async reverse(tx, _payment, order) {

@@ -18,7 +18,7 @@ import { items, shops } from '../shops/tables';
 import { announceOrder, nullable, previewOf, priceOf } from './change';
 import { type OrderRecord, selectOrders } from './record';
 import { searchWordsOf } from './search';
-import { readShelf, refuseIfShort } from './stock';
+import { byItem, readShelf, refuseIfShort } from './stock';
 import { orderCounters, orders } from './tables';
 
 const given = sql.placeholder;
@@ -65,6 +65,7 @@ const insertOrder = statement((db) =>
       conversationId: given('conversationId'),
       lines: given('lines'),
       held: given('held'),
+      setAside: given('setAside'),
       fulfilment: given('fulfilment'),
       deliverTo: nullable('deliverTo'),
       totalKobo: given('totalKobo'),
@@ -103,6 +104,7 @@ async function createOrder(ctx: Context, parties: Parties, { event, ...draft }: 
       buyerId,
       conversationId,
       held: event === 'won',
+      setAside: event === 'won' ? byItem(draft.lines) : [],
       fulfilment: draft.deliverTo ? 'delivery' : 'pickup',
       timeline: [{ event, at: now.toISOString() }],
       searchWords: searchWordsOf(parties),

@@ -4,7 +4,7 @@ import { changeOrder } from './change';
 import type { OrderPurpose } from './payment';
 import { refuseUnlessAllowed } from './permission';
 import { loadOrder } from './record';
-import { byItem, retakeStock } from './stock';
+import { retakeStock } from './stock';
 
 /**
  * The buyer gets the whole total back: the net from the seller and the fee from the platform.
@@ -38,9 +38,13 @@ export const orderRefund: OrderPurpose = {
       await changeOrder(tx, order, { processing: null });
       return;
     }
-    if (order.state === 'paid') await returnStock(tx, byItem(order.lines));
-    const refundedFrom = order.state;
-    await changeOrder(tx, order, { state: 'refunded', processing: null, refundedFrom }, 'refunded');
+    await returnStock(tx, order.setAside);
+    await changeOrder(
+      tx,
+      order,
+      { state: 'refunded', processing: null, refundedFrom: order.state, setAside: [] },
+      'refunded',
+    );
   },
 
   async release(tx, _refund, order) {
@@ -50,7 +54,12 @@ export const orderRefund: OrderPurpose = {
   async reverse(tx, _refund, order) {
     if (order.state !== 'refunded') return;
     const state = order.refundedFrom!;
-    if (state === 'paid') await retakeStock(tx, order);
-    await changeOrder(tx, order, { state, refundedFrom: null, refundId: null }, 'refund_reversed');
+    const setAside = state === 'paid' ? await retakeStock(tx, order) : [];
+    await changeOrder(
+      tx,
+      order,
+      { state, setAside, refundedFrom: null, refundId: null },
+      'refund_reversed',
+    );
   },
 };

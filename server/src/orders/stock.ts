@@ -56,11 +56,12 @@ export function refuseIfShort(shelf: Map<string, { stock: number }>, lines: Want
   }
 }
 
-/** Undoes a return of stock. That can't be refused, so what has been sold since stays sold. */
+/** Undoes a return of stock as far as it has not been sold since, and gives what it took. */
 export async function retakeStock(tx: Tx, basket: Basket) {
   const shelf = await readShelf(tx, basket, true);
   const available = byItem(basket.lines)
     .map(({ itemId, qty }) => ({ itemId, qty: Math.min(qty, shelf.get(itemId)?.stock ?? 0) }))
     .filter(({ qty }) => qty > 0);
-  if (available.length > 0) await takeStock(tx, available);
+  await takeStock(tx, available);
+  return available;
 }

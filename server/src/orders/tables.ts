@@ -46,6 +46,8 @@ export const orders = pgTable(
     lines: jsonb().$type<OrderLine[]>().notNull(),
     /** Its stock was set aside before it was placed, as an auction does. */
     held: boolean().notNull(),
+    /** What it has taken off the shelf but not handed over: all that can go back. */
+    setAside: jsonb().$type<Pick<OrderLine, 'itemId' | 'qty'>[]>().notNull().default([]),
     fulfilment: text().$type<Order['fulfilment']>().notNull(),
     deliverTo: jsonb().$type<DeliveryAddress>(),
     deliveryKobo: koboColumn(),

@@ -45,6 +45,9 @@ const CHECKS: SQL[] = [
         case when l.from_account_id = p.from_account_id or l.to_account_id = p.to_account_id
           then l.amount_kobo else -l.amount_kobo end
       ) filter (where l.state = 'succeeded'), 0)`,
+
+  sql`select format('the statement line %s is not booked: %s', digest, line) as problem
+    from unbooked_lines`,
 ];
 
 /** What the partner may hold for each account: a transfer in flight may or may not have moved. */

@@ -1,6 +1,6 @@
 import { formatNaira } from '@zagaye/contract';
 import { eq } from 'drizzle-orm';
-import { findAccountId, OUTSIDE } from '../ledger/accounts';
+import { findAccountId, OUTSIDE, PLATFORM } from '../ledger/accounts';
 import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
 import { transaction, violatesUnique } from '../platform/database';
@@ -9,6 +9,7 @@ import { readWalletOfAccount } from '../wallets/read';
 import { netOf, partiesOf, scopeKey } from './present';
 import type { Purpose } from './purpose';
 import { type Draft, recordPayment } from './record';
+import { refillPot } from './refill';
 import { type PurposeNamed, settleLeg } from './settle';
 import { legs } from './tables';
 
@@ -30,6 +31,8 @@ export const charge: Purpose = {
   shownAs: 'charge',
   load: async () => null,
   async settle(tx, payment) {
+    const isOnPot = !payment.fromUserId && payment.fromAccountId !== PLATFORM;
+    if (isOnPot) await refillPot(tx, payment.fromAccountId, payment);
     await notify(tx, partiesOf(payment), {
       title: `The bank charged you ${formatNaira(payment.amountKobo)}`,
       body: payment.description,
@@ -83,23 +86,19 @@ async function describe(ctx: Context, movement: Unasked, accountId: string): Pro
 }
 
 /** Books, once, money that moved without our asking. */
-async function bookUnasked(ctx: Context, movement: Unasked) {
+async function bookUnasked(ctx: Context, movement: Unasked, status: 'succeeded' | 'reversed') {
   const providerRef = referenceOf(movement);
   if ((await ctx.db.$count(legs, eq(legs.reference, providerRef))) > 0) return;
 
   const accountId = await findAccountId(ctx, movement.accountRef);
-  if (!accountId)
-    return ctx.log.error(
-      { providerRef },
-      'the partner moved money on an account that we do not know',
-    );
+  if (!accountId) throw new Error(`${providerRef} moved money on an account that we do not know`);
 
   const purpose = movement.type === 'inflow' ? funding : charge;
   const draft = await describe(ctx, movement, accountId);
   try {
     await transaction(ctx, async (tx) => {
       await recordPayment(tx, purpose, draft, { forced: true, providerRef });
-      await settleLeg(tx, () => purpose, providerRef, 'succeeded');
+      await settleLeg(tx, () => purpose, providerRef, status);
     });
   } catch (error) {
     // Another delivery of the same webhook got there first.
@@ -115,6 +114,6 @@ export async function bookMovement(ctx: Context, purposeNamed: PurposeNamed, mov
   }
   const status = movement.type === 'inflow' ? movement.status : 'succeeded';
   if (status === 'pending') return;
-  await bookUnasked(ctx, movement);
+  await bookUnasked(ctx, movement, status);
   if (status === 'reversed') await settleLeg(ctx, purposeNamed, referenceOf(movement), status);
 }

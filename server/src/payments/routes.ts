@@ -11,12 +11,13 @@ import { presentPayment } from './present';
 import type { Purpose } from './purpose';
 import { type AnyPayable, quote } from './quote';
 import { sendDueLegs } from './recovery';
-import { bookStatement } from './statement';
+import { refill } from './refill';
+import { bookStatement, retryUnbookedLines } from './statement';
 import { presentWallet } from './wallet';
 
 export function paymentsArea(purposes: Purpose[]): Area {
   const byName = new Map(
-    [funding, charge, correction, ...purposes].map((purpose) => [purpose.name, purpose]),
+    [funding, charge, correction, refill, ...purposes].map((purpose) => [purpose.name, purpose]),
   );
   const purposeNamed = (name: string) => {
     const purpose = byName.get(name);
@@ -38,7 +39,11 @@ export function paymentsArea(purposes: Purpose[]): Area {
       endpoint(routes.listPayments, (ctx, { userId, input }) => listPayments(ctx, userId, input)),
       endpoint(routes.getPayment, (ctx, { userId, input }) => readPayment(ctx, userId, input.id)),
     ],
-    sweeps: [sendDueLegs(purposeNamed), bookStatement(purposeNamed)],
+    sweeps: [
+      sendDueLegs(purposeNamed),
+      bookStatement(purposeNamed),
+      retryUnbookedLines(purposeNamed),
+    ],
     async onPartnerEvent(ctx, event) {
       if (event.type !== 'account' && event.type !== 'identity')
         await bookMovement(ctx, purposeNamed, event);

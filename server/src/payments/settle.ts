@@ -157,6 +157,8 @@ export async function settleLeg(
     if (!found) return undefined;
     const { payment } = found;
     const step = `${found.leg.state}:${status}`;
+    // Its reservation is gone and it may have been paid again, so only a person can put it right.
+    if (step === 'failed:succeeded') throw new Error(`${reference} was paid after it had failed`);
     if (!(step in TRANSITIONS)) return payment;
 
     const transition = TRANSITIONS[step as keyof typeof TRANSITIONS];

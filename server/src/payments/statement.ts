@@ -1,13 +1,17 @@
-import { inArray } from 'drizzle-orm';
+import { createHash } from 'node:crypto';
+import { after, MINUTE_MS } from '@zagaye/contract';
+import { eq, inArray, lte } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Sweep } from '../platform/sweeps';
-import type { Movement } from '../ports/partner';
+import type { StatementLine } from '../ports/partner';
 import { bookMovement } from './movements';
 import type { PurposeNamed } from './settle';
-import { legs, statementMark } from './tables';
+import { legs, statementMark, unbookedLines } from './tables';
+
+const RETRY_BATCH = 100;
 
 /** Nearly every transfer on a page is settled already, and one query tells which. */
-async function withoutSettledTransfers(ctx: Context, lines: Movement[]) {
+async function withoutSettledTransfers(ctx: Context, lines: StatementLine[]) {
   const references = lines.flatMap((line) => (line.type === 'transfer' ? [line.reference] : []));
   const known = await ctx.db
     .select({ reference: legs.reference, state: legs.state })
@@ -17,6 +21,24 @@ async function withoutSettledTransfers(ctx: Context, lines: Movement[]) {
   return lines.filter(
     (line) => line.type !== 'transfer' || states.get(line.reference) !== line.status,
   );
+}
+
+/** A line that can't be booked is set aside, so that it holds up nobody else's money. */
+async function bookOrSetAside(ctx: Context, purposeNamed: PurposeNamed, line: StatementLine) {
+  try {
+    if (line.type === 'unreadable') throw new Error('The line is not in a form that we know');
+    await bookMovement(ctx, purposeNamed, line);
+    return true;
+  } catch (err) {
+    const digest = createHash('sha256').update(JSON.stringify(line)).digest('base64url');
+    ctx.log.error({ err, digest }, 'could not book a line of the statement');
+    const retryAt = after(ctx.clock.now(), MINUTE_MS);
+    await ctx.db
+      .insert(unbookedLines)
+      .values({ digest, line, retryAt })
+      .onConflictDoUpdate({ target: unbookedLines.digest, set: { retryAt } });
+    return false;
+  }
 }
 
 /** Webhooks get lost, so the partner's statement is read in full, a page at a time. */
@@ -31,11 +53,30 @@ export const bookStatement = (purposeNamed: PurposeNamed): Sweep => ({
 
     const { lines, cursor } = page;
     for (const line of await withoutSettledTransfers(ctx, lines))
-      await bookMovement(ctx, purposeNamed, line);
+      await bookOrSetAside(ctx, purposeNamed, line);
     await ctx.db
       .insert(statementMark)
       .values({ cursor })
       .onConflictDoUpdate({ target: statementMark.id, set: { cursor } });
     return lines.length;
+  },
+});
+
+export const retryUnbookedLines = (purposeNamed: PurposeNamed): Sweep => ({
+  name: 'retry_unbooked_lines',
+  async run(ctx) {
+    const due = await ctx.db
+      .select()
+      .from(unbookedLines)
+      .where(lte(unbookedLines.retryAt, ctx.clock.now()))
+      .orderBy(unbookedLines.retryAt)
+      .limit(RETRY_BATCH);
+    let booked = 0;
+    for (const { digest, line } of due) {
+      if (!(await bookOrSetAside(ctx, purposeNamed, line))) continue;
+      await ctx.db.delete(unbookedLines).where(eq(unbookedLines.digest, digest));
+      booked++;
+    }
+    return booked;
   },
 });

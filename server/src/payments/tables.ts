@@ -5,6 +5,7 @@ import {
   check,
   index,
   integer,
+  json,
   jsonb,
   pgTable,
   text,
@@ -14,6 +15,7 @@ import {
 import { users } from '../accounts/tables';
 import { ledgerAccounts } from '../ledger/tables';
 import { koboColumn, primaryId, serialColumn, timeColumn } from '../platform/columns';
+import type { StatementLine } from '../ports/partner';
 
 const accountId = () =>
   uuid()
@@ -120,4 +122,12 @@ export type Leg = typeof legs.$inferSelect;
 export const statementMark = pgTable('statement_mark', {
   id: integer().primaryKey().default(1),
   cursor: text(),
+});
+
+/** Lines behind the mark that could not be booked. The audit lists them. */
+export const unbookedLines = pgTable('unbooked_lines', {
+  digest: text().primaryKey(),
+  // Not jsonb, which refuses some of the very text that can stop a booking.
+  line: json().$type<StatementLine>().notNull(),
+  retryAt: timeColumn().notNull(),
 });

@@ -1,7 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { LIMITS, type ServerEvents } from '@zagaye/contract';
-import { getTableName } from 'drizzle-orm';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
@@ -9,22 +7,24 @@ import type { Area } from './area';
 import type { Authenticate, Context, SocketServer } from './context';
 import { admit } from './endpoint';
 import { toApiError } from './refusal';
-import { socketAttachments } from './tables';
+import { createRelay } from './relay';
 
 export const userChannel = (userId: string) => `user:${userId}`;
 export const sessionChannel = (sessionId: string) => `session:${sessionId}`;
 
 /** WebSocket only, so that a load balancer needs no sticky sessions. */
-export const createSocketServer = (http: HttpServer, pool: Pool, log: Logger): SocketServer =>
-  new Server(http, {
+export function createSocketServer(http: HttpServer, pool: Pool, log: Logger): SocketServer {
+  const io: SocketServer = new Server(http, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: LIMITS.bodyBytes,
-    adapter: createAdapter(pool, {
-      tableName: getTableName(socketAttachments),
-      errorHandler: (err) => log.warn({ err }, 'could not relay an event'),
+    // They may have missed a payment or their own removal. Each connects again and catches up.
+    adapter: createRelay(pool, log, () => {
+      for (const socket of io.sockets.sockets.values()) socket.conn.close();
     }),
   });
+  return io;
+}
 
 export function serveSockets(ctx: Context, areas: Area[], authenticate: Authenticate) {
   ctx.io.use((socket, next) => {

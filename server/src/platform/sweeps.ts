@@ -1,4 +1,11 @@
-import { Logger as WorkerLogger, parseCronItems, run, runMigrations } from 'graphile-worker';
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  Logger as WorkerLogger,
+  parseCronItems,
+  run,
+  runMigrations,
+  type Runner,
+} from 'graphile-worker';
 import { sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { Pool } from 'pg';
@@ -19,6 +26,23 @@ export interface Sweep {
 }
 
 const TICK_MS = 250;
+const RESTART_AFTER_MS = 1_000;
+
+/** Acts on a sweep's rows in turn, so that one that fails holds up no other. Counts those done. */
+export async function forEachDue<Row>(
+  ctx: Context,
+  rows: Row[],
+  act: (row: Row) => Promise<unknown>,
+): Promise<number> {
+  let done = 0;
+  for (const row of rows) {
+    await act(row).then(
+      () => done++,
+      (err) => ctx.log.error({ err, row }, 'a sweep could not deal with a row'),
+    );
+  }
+  return done;
+}
 
 /** Has a sweep run at this time, without waiting for its next turn. */
 export function wake(ctx: Context, sweepName: string, at = ctx.clock.now()) {
@@ -85,18 +109,38 @@ export function createSweeper(ctx: Context, sweeps: Sweep[]) {
 
     /** Starts the worker, and returns the function that stops it after its current batch. */
     async start(pool: Pool) {
-      const runner = await run({
-        ...workerOptions(pool, ctx.log),
-        concurrency: 3,
-        pollInterval: 2 * TICK_MS,
-        taskList: Object.fromEntries(sweeps.map((sweep) => [sweep.name, taskFor(sweep)])),
-        parsedCronItems: parseCronItems(
-          sweeps.map(({ name, schedule = '* * * * *' }) => ({ task: name, match: schedule })),
-        ),
-      });
+      const launch = () =>
+        run({
+          ...workerOptions(pool, ctx.log),
+          concurrency: 3,
+          pollInterval: 2 * TICK_MS,
+          // Unbatched, a connection lost as a job ends is an unhandled rejection, which ends the
+          // process. Batched, it only stops the worker.
+          preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+          taskList: Object.fromEntries(sweeps.map((sweep) => [sweep.name, taskFor(sweep)])),
+          parsedCronItems: parseCronItems(
+            sweeps.map(({ name, schedule = '* * * * *' }) => ({ task: name, match: schedule })),
+          ),
+        });
+
+      let askToStop: () => void;
+      const askedToStop = new Promise<void>((resolve) => (askToStop = resolve));
+
+      async function keepRunning(runner: Runner | void) {
+        for (;;) {
+          await Promise.race([runner?.promise, askedToStop]);
+          if (!stopping) await Promise.race([sleep(RESTART_AFTER_MS), askedToStop]);
+          // It refuses only if it has stopped already.
+          if (stopping) return runner?.stop().catch(() => {});
+          runner = await launch().catch((err) => ctx.log.warn({ err }, 'the sweeps are stopped'));
+        }
+      }
+
+      const stopped = keepRunning(await launch());
       return async () => {
         stopping = true;
-        await runner.stop();
+        askToStop();
+        await stopped;
       };
     },
   };

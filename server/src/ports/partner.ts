@@ -34,6 +34,9 @@ export type Movement =
   /** A debit that the partner made by itself, such as stamp duty. */
   | { type: 'charge'; id: string; accountRef: string; amountKobo: number; description: string };
 
+/** A line that the adapter can't read is handed on as it came, and never fails its page. */
+export type StatementLine = Movement | { type: 'unreadable'; given: unknown };
+
 export type PartnerEvent =
   | Movement
   | { type: 'account'; reference: string; opening: AccountOpening }
@@ -68,7 +71,7 @@ export interface Partner {
    * Settled movements on all our accounts, oldest first. No line ever appears behind a cursor
    * already given. An empty page is the end.
    */
-  readStatement(cursor: string | null): Promise<{ lines: Movement[]; cursor: string | null }>;
+  readStatement(cursor: string | null): Promise<{ lines: StatementLine[]; cursor: string | null }>;
   /** Kobo by account, for up to 500 accounts. A forced debit can leave one below zero. */
   readBalances(accountRefs: string[]): Promise<Record<string, number>>;
 

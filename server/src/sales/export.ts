@@ -8,10 +8,23 @@ import { itsOrder, type Period, takingsIn } from './period';
 
 const BATCH = 2_000;
 
-const readBatch = ({ db }: Context, period: Period, last?: PaymentRow) =>
+const readBatch = (
+  { db }: Context,
+  period: Period,
+  last?: Pick<PaymentRow, 'serial' | 'settledAt'>,
+) =>
   db
     .select({
-      payment: payments,
+      payment: {
+        serial: payments.serial,
+        settledAt: payments.settledAt,
+        purpose: payments.purpose,
+        amountKobo: payments.amountKobo,
+        feeKobo: payments.feeKobo,
+        fromLabel: payments.fromLabel,
+        toLabel: payments.toLabel,
+        providerRef: payments.providerRef,
+      },
       order: { number: orders.number, lines: orders.lines, deliveryKobo: orders.deliveryKobo },
       lagosTime: sql<string>`to_char(${payments.settledAt} at time zone ${LAGOS_ZONE}, 'YYYY-MM-DD HH24:MI')`,
     })

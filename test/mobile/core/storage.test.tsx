@@ -63,10 +63,14 @@ test('a flush fails when the disk is full, and the next one writes what was owed
   const flush = () => store.dispatch((_, __, { flushStorage }) => flushStorage());
   await pass(2_000);
 
-  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('database or disk is full'));
+  const disk = jest.mocked(AsyncStorage.multiSet);
+  const write = disk.getMockImplementation();
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  disk.mockRejectedValue(new Error('database or disk is full'));
   store.dispatch(userChanged({ ...phone.user, displayName: 'Ada Renamed' }));
   await expect(flush()).rejects.toMatchObject({ code: 'not_saved' });
 
+  disk.mockImplementation(write);
   await flush();
   expect(await AsyncStorage.getItem('zagaye.slices/0')).toContain('Ada Renamed');
 });

@@ -30,14 +30,12 @@ describe('releasing early', () => {
     const { collectedKobo, owedBy } = standingOf(await read(members[5], circle), 1, day());
     expect(collectedKobo).toBe(naira(340_000));
     expect(owedBy).toEqual(
-      members
-        .slice(17)
-        .map(({ id }) => ({
-          round: 1,
-          debtorId: id,
-          creditorId: collector.id,
-          amountKobo: naira(20_000),
-        })),
+      members.slice(17).map(({ id }) => ({
+        round: 1,
+        debtorId: id,
+        creditorId: collector.id,
+        amountKobo: naira(20_000),
+      })),
     );
     const line = 'Ada Obi released round 1 early, ₦60,000 short.';
     expect(await noticesOf(members[19], circle)).toContain(line);

@@ -124,12 +124,15 @@ test('a reversed refund puts the order back, and it can be refunded again', asyn
   expect([await stall.balances(), await stall.stock()]).toEqual([WHOLE, 5]);
 });
 
-test('a refund is reversed even if its stock has been sold again', async () => {
+test('a unit sold again before its refund was reversed does not return twice', async () => {
   const { seller, ...stall } = await openStall(world, { stock: 1 });
   const refunded = await seller.call(routes.cancelOrder, stall.refunding(await stall.paidOrder()));
   await stall.paidOrder();
   await stall.reverse(refunded.refundId);
   expect([(await stall.read(refunded)).state, await stall.stock()]).toEqual(['paid', 0]);
+
+  await seller.call(routes.cancelOrder, stall.refunding(refunded));
+  expect(await stall.stock()).toBe(0);
 });
 
 test.each(['none', 'pending'] as const)(
