@@ -40,7 +40,6 @@ export const typedNaira = z.string().transform((typed, check) => {
 });
 
 // Control characters and halves of surrogate pairs show nothing, and PostgreSQL refuses some.
-// eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000-\u0008\u000b-\u001f\u007f\ud800-\udfff]/gu;
 // These would let a name reorder the amount printed beside it.
 const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;

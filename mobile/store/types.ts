@@ -6,6 +6,7 @@ import type {
   TypedStartListening,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import type { CombinedState, EndpointDefinitions } from '@reduxjs/toolkit/query';
 import type { EventName, EventPayload } from '@/services/realtime/realtime';
 import type { api } from './api';
 import type { connectionSlice } from './connection/slice';
@@ -15,7 +16,8 @@ import type { sessionSlice } from './session/slice';
 
 /** An area adds each of its slices to this by declaration merging, beside the slice. */
 export interface RootState {
-  api: ReturnType<typeof api.reducer>;
+  // Tags are typed as `string` because each area adds its own.
+  api: CombinedState<EndpointDefinitions, string, typeof api.reducerPath>;
   connection: ReturnType<typeof connectionSlice.reducer>;
   savedReplies: ReturnType<typeof savedRepliesSlice.reducer>;
   session: ReturnType<typeof sessionSlice.reducer>;

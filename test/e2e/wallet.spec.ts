@@ -1,4 +1,4 @@
-import { naira, routes } from '@zagaye/contract';
+import { naira } from '@zagaye/contract';
 import { enterPin, expect, goOffline, goOnline, shown, test } from './support';
 import { button, confirmTransfer, payerAndFriend, transfersOf } from './wallet-steps';
 

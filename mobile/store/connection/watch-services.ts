@@ -25,8 +25,10 @@ export const watchServices =
         // A call that left before the link was up may miss news too, and `onOnline` passes it over.
         const running = dispatch(api.util.getRunningQueriesThunk());
         dispatch(onOnline());
-        for (const call of running)
-          void call.then(({ isUninitialized }) => isUninitialized || call.refetch());
+        running.forEach(async (query) => {
+          const { isUninitialized } = await query;
+          if (!isUninitialized) await query.refetch();
+        });
       }
 
       const appState = AppState.addEventListener('change', (status) => {

@@ -11,7 +11,7 @@ export const noticesApi = api
         providesTags: ['UnreadNotices'],
       }),
       markNoticesRead: mutation(build, routes.markNoticesRead, {
-        invalidatesTags: (_, error) => (error ? [] : ['UnreadNotices']),
+        invalidatesTags: (_, error) => (error ? [] : ['UnreadNotices' as const]),
       }),
     }),
   });

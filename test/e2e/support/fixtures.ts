@@ -7,7 +7,7 @@ import { EXPORTED_API_PORT } from './web-export';
 
 export const test = base.extend<{ phones: Phones }, { world: World }>({
   world: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    // Playwright requires a destructuring pattern here, to read the fixture's dependencies.
     async ({}, provide) => {
       const world = await startWorld();
       await provide(world);
