@@ -14,8 +14,9 @@ export function useNotifications() {
   const toast = useToast();
 
   const present = useEffectEvent(({ title, body, link, tapped }: PushNotification) => {
-    // The open screen already shows the news, live.
-    if (container?.isReady() && pathOf(container.getRootState()) === `/${link}`) return;
+    const navigationState = container?.isReady() ? container.getRootState() : undefined;
+    // The focused screen already receives this update over the socket.
+    if (navigationState && pathOf(navigationState) === `/${link}`) return;
     if (tapped) openLink(link);
     else toast.show(body, { title, icon: 'notifications-outline', onPress: () => openLink(link) });
   });

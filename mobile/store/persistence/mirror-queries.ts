@@ -32,7 +32,7 @@ const mirror =
       if (saved) dispatch(setData(entry, saved.data));
     } else {
       const fetchedAt = entry.fulfilledTimeStamp ?? saved?.fetchedAt;
-      if (!fetchedAt || (entry.data === saved?.data && fetchedAt === saved.fetchedAt)) return;
+      if (!fetchedAt || (entry.data === saved?.data && fetchedAt === saved?.fetchedAt)) return;
       dispatch(
         replySaved({ key, reply: { endpointName, data: firstPageOf(entry.data), fetchedAt } }),
       );
