@@ -27,7 +27,7 @@ export function openDatabase(connectionString: string) {
 /** What happens at the bank without Zagaye asking. */
 export function createBank({ cluster, journal }: Stage) {
   const post = (path: string, body: object) =>
-    cluster.console<{ reference: string }>('POST', path, body);
+    cluster.requestConsole<{ reference: string }>('POST', path, body);
 
   return {
     async payIn(account: Account, amountKobo: number, details: InflowDetails = {}) {

@@ -39,8 +39,8 @@ async function main() {
   const limitMs = 10 * MINUTE_MS + 200 * operations + 20_000 * kills;
 
   const watch = createWatch();
-  const { onLine, onDeath } = watch;
-  const cluster = await startCluster({ serverCount: 2, connections: 6, onLine, onDeath });
+  const { onLine, onUnexpectedExit } = watch;
+  const cluster = await startCluster({ serverCount: 2, connections: 6, onLine, onUnexpectedExit });
   try {
     const found = await Promise.race([
       runStorm({ cluster, watch, journal: createJournal() }, plan),

@@ -28,7 +28,7 @@ export function createPhone({ cluster, journal, watch }: Stage, token: string) {
     send: (server: ClusterServer) => Promise<Answer>,
   ) {
     for (let sends = 1; sends <= MOST_SENDS; sends++) {
-      const server = cluster.running()[turn++ % cluster.running().length];
+      const server = cluster.listRunningServers()[turn++ % cluster.listRunningServers().length];
       if (!server) throw new Error('No server is running');
       const sentAtMs = Date.now();
       const answer = await Promise.race([

@@ -21,8 +21,8 @@ const DEBTORS = `
 /** Lets hours pass at a well-behaved bank. Whatever is still unfinished is for the checks to find. */
 export async function waitForQuiet({ cluster, query, bank }: Town) {
   for (let hour = 1; hour <= MOST_HOURS; hour++) {
-    await cluster.advance(3_601);
-    await cluster.settle();
+    await cluster.advanceClock(3_601);
+    await cluster.drainDueJobs();
     if ((await query(UNFINISHED)).length === 0) return;
     for (const debtor of await query<Account & { shortKobo: number }>(DEBTORS)) {
       await bank.payIn(debtor, debtor.shortKobo);

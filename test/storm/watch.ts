@@ -39,7 +39,7 @@ export function createWatch() {
       }
     },
 
-    onDeath(server: string, how: string) {
+    onUnexpectedExit(server: string, how: string) {
       violations.push(`${server} died by itself (${how})${plainOutput.get(server) ?? ''}`);
     },
   };

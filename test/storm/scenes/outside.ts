@@ -42,7 +42,7 @@ export async function passTime({ cluster }: Town, dice: Dice) {
     // Long enough for the server to release a late round by itself.
     weeks: 17 * DAY,
   };
-  await cluster.advance(seconds[dice.weighted({ minute: 70, hours: 22, days: 7, weeks: 1 })]);
+  await cluster.advanceClock(seconds[dice.weighted({ minute: 70, hours: 22, days: 7, weeks: 1 })]);
   // A server may be killed as it is asked.
-  await Promise.allSettled(cluster.running().map((server) => server.wakeSweeps()));
+  await Promise.allSettled(cluster.listRunningServers().map((server) => server.wakeSweeps()));
 }

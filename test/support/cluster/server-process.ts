@@ -4,7 +4,7 @@ import { startDevServer } from '../../../dev/server/dev-server';
 import { assembleAreas } from '../../../server/src/areas';
 import { createLogger } from '../../../server/src/platform/log';
 import { wake } from '../../../server/src/platform/sweeps';
-import { answerParent } from './child';
+import { serveRpc } from './child';
 
 export interface ServerSettings {
   databaseUrl: string;
@@ -16,7 +16,7 @@ export interface ServerSettings {
 let clock: Awaited<ReturnType<typeof followClock>>;
 let server: Awaited<ReturnType<typeof startDevServer>>;
 
-const calls = {
+const methods = {
   async start({ logLevel, ...settings }: ServerSettings) {
     const log = createLogger(logLevel);
     clock = await followClock(settings.databaseUrl, log);
@@ -33,9 +33,9 @@ const calls = {
     }
   },
   audit: () => server.audit(),
-  usage: async () => ({ cpu: process.cpuUsage(), memory: process.memoryUsage() }),
+  getUsage: async () => ({ cpu: process.cpuUsage(), memory: process.memoryUsage() }),
 };
 
-export type ServerCalls = typeof calls;
+export type ServerMethods = typeof methods;
 
-answerParent(calls);
+serveRpc(methods);

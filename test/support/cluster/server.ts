@@ -1,44 +1,44 @@
 import path from 'node:path';
 import { withConnection } from '../../../dev/server/database';
-import { startChild } from './child';
-import type { ServerCalls, ServerSettings } from './server-process';
+import { forkChild } from './child';
+import type { ServerMethods, ServerSettings } from './server-process';
 
 interface Listeners {
   onLine(line: string): void;
-  onDeath(how: string): void;
+  onUnexpectedExit(exitReason: string): void;
   onAddressChange(): Promise<void>;
 }
 
-/** A place for one server process. Each start takes a new free port. */
-export function serverSlot(name: string, settings: ServerSettings, listeners: Listeners) {
-  // Its connections carry its name, so that a cut reaches no others.
+/** A restartable server process. Each `start` binds a new ephemeral port. */
+export function createClusterServer(name: string, settings: ServerSettings, listeners: Listeners) {
+  // application_name lets `cutConnections` select only this server's connections.
   const separator = settings.databaseUrl.includes('?') ? '&' : '?';
   const databaseUrl = `${settings.databaseUrl}${separator}application_name=${name}`;
-  let child: ReturnType<typeof startChild<ServerCalls>> | undefined;
+  let child: ReturnType<typeof forkChild<ServerMethods>> | undefined;
   let killed = false;
 
   const server = {
     name,
-    /** Missing while it is down. */
+    /** Undefined while the process is down. */
     url: undefined as string | undefined,
-    pid: () => child!.pid,
+    getPid: () => child!.pid,
     async start() {
       killed = false;
-      child = startChild<ServerCalls>(path.join(__dirname, 'server-process.ts'), listeners.onLine);
-      void child.ended.then((how) => {
+      child = forkChild<ServerMethods>(path.join(__dirname, 'server-process.ts'), listeners.onLine);
+      void child.exited.then((exitReason) => {
         server.url = undefined;
-        if (!killed) listeners.onDeath(how);
+        if (!killed) listeners.onUnexpectedExit(exitReason);
       });
-      server.url = await child.ask('start', { ...settings, databaseUrl });
+      server.url = await child.callMethod('start', { ...settings, databaseUrl });
       await listeners.onAddressChange();
     },
-    /** With SIGKILL. */
+    /** Sends SIGKILL and waits for the exit. */
     async kill() {
       killed = true;
       server.url = undefined;
       await Promise.all([child?.kill(), listeners.onAddressChange()]);
     },
-    /** Ends each of its database connections from PostgreSQL's side, and counts them. */
+    /** Terminates this server's PostgreSQL backends and returns their count. */
     cutConnections: () =>
       withConnection(settings.databaseUrl, async (client) => {
         const { rows } = await client.query(
@@ -48,13 +48,13 @@ export function serverSlot(name: string, settings: ServerSettings, listeners: Li
         );
         return rows.length;
       }),
-    runDue: () => child!.ask('runDue'),
-    /** Queues the sweeps as the turn of a minute does, and doesn't wait for them. */
-    wakeSweeps: () => child!.ask('wakeSweeps'),
-    audit: () => child!.ask('audit'),
-    usage: () => child!.ask('usage'),
+    runDue: () => child!.callMethod('runDue'),
+    /** Enqueues the per-minute sweeps without waiting for them to run. */
+    wakeSweeps: () => child!.callMethod('wakeSweeps'),
+    audit: () => child!.callMethod('audit'),
+    getUsage: () => child!.callMethod('getUsage'),
   };
   return server;
 }
 
-export type ClusterServer = ReturnType<typeof serverSlot>;
+export type ClusterServer = ReturnType<typeof createClusterServer>;

@@ -1,28 +1,31 @@
 import type { Faults } from '../../../dev/server/bank/faults';
 import { startStandIns } from '../../../dev/server/stand-ins';
 import { createLogger } from '../../../server/src/platform/log';
-import { answerParent } from './child';
+import { serveRpc } from './child';
 
 let standIns: Awaited<ReturnType<typeof startStandIns>>;
 
-const outOfReach = () =>
-  Promise.reject(new Error("The servers are in other processes: use the cluster's own calls."));
+const rejectRemoteCall = () =>
+  Promise.reject(
+    new Error('The servers run in other processes: call cluster.drainDueJobs or cluster.audit.'),
+  );
 
-const clockOffsetMs = () => standIns.clock.now().getTime() - Date.now();
+const getClockOffsetMs = () => standIns.clock.now().getTime() - Date.now();
 
-const calls = {
+const methods = {
   async start(databaseUrl: string, startAtMs: number) {
     standIns = await startStandIns({ databaseUrl, log: createLogger('warn'), connections: 5 });
     await standIns.clock.moveTo(new Date(startAtMs));
-    return { url: standIns.url, offsetMs: clockOffsetMs() };
+    return { url: standIns.url, offsetMs: getClockOffsetMs() };
   },
   async sendWebhooksTo(urls: string[]) {
     standIns.servers.clear();
-    for (const url of urls) standIns.servers.add({ url, runDue: outOfReach, audit: outOfReach });
+    for (const url of urls)
+      standIns.servers.add({ url, runDue: rejectRemoteCall, audit: rejectRemoteCall });
   },
-  async advance(ms: number) {
+  async advanceClock(ms: number) {
     await standIns.clock.advance(ms);
-    return clockOffsetMs();
+    return getClockOffsetMs();
   },
   async replaceFaults(faults: Partial<Faults>) {
     const unused = { ...standIns.bank.faults };
@@ -32,6 +35,6 @@ const calls = {
   runDue: () => standIns.bank.runDue(),
 };
 
-export type StandInCalls = typeof calls;
+export type StandInMethods = typeof methods;
 
-answerParent(calls);
+serveRpc(methods);
