@@ -23,4 +23,5 @@ export * from './rules/limits';
 export * from './rules/naira';
 export * from './rules/orders';
 export * from './rules/phone';
+export * from './rules/search';
 export * from './rules/tiers';

@@ -5,8 +5,6 @@ import { byId, id, instant, pageOf, PageQuery, Person, phone, searchText, text }
 import { mediaUrl } from './media';
 import type { Routes } from './route';
 
-export { foldForSearch } from '../rules/search';
-
 export const Message = z
   .object({
     id,

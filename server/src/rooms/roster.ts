@@ -1,11 +1,16 @@
-import { type CheckedInput, type RoomMember, RoomRole, type routes } from '@zagaye/contract';
+import {
+  type CheckedInput,
+  foldForSearch,
+  type RoomMember,
+  RoomRole,
+  type routes,
+} from '@zagaye/contract';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { personColumns } from '../accounts/people';
 import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
-import { foldForSearch } from '../platform/search';
 import { isSeated, loadRoom, requireOwner, seatOf } from './seats';
 import { seats } from './tables';
 

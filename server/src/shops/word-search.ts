@@ -1,6 +1,6 @@
+import { foldForSearch } from '@zagaye/contract';
 import { type Column, sql } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
-import { foldForSearch } from '../platform/search';
 
 const LETTERS_COMPARED = 12;
 
