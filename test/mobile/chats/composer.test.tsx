@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { routes } from '@zagaye/contract';
+import { openSettings } from 'expo-linking';
 import { noAnswer } from '@/services/api/failure';
 import { pass, renderApp } from '../../support/app';
 import { recorder, requestRecordingPermissionsAsync } from './audio-mock';
@@ -110,5 +111,8 @@ test.each([
   await openChat();
   await press(label);
   expect(screen.getByText(title)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Open settings')).toBeOnTheScreen();
+
+  jest.mocked(openSettings).mockClear();
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });

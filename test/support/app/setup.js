@@ -33,6 +33,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-linking', () => ({
   createURL: (path) => `zagaye://${path.replace(/^\//, '')}`,
   getLinkingURL: jest.fn(() => null),
+  openSettings: jest.fn(async () => {}),
   clearInitialURL: () => require('expo-linking').getLinkingURL.mockReturnValue(null),
 }));
 jest.mock('expo-image', () => ({
