@@ -50,7 +50,9 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={covered}
+      // Web only, where stacked modals are sibling portals. On Android each modal is its own window,
+      // and the upper one is a React descendant of this one.
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={() => onClose()}
     >
       {layer}
