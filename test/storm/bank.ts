@@ -1,8 +1,7 @@
-import pg from 'pg';
 import { BANK_CREDENTIALS } from '../../dev/server/bank/terms';
 import { createHttpClient } from '../../dev/server/client/http';
 import type { InflowDetails } from '../../dev/server/client/member';
-import type { Stage } from './phone';
+import type { Runtime } from './runtime';
 
 export interface Account {
   accountRef: string;
@@ -11,43 +10,33 @@ export interface Account {
 
 export const PLATFORM_REF = BANK_CREDENTIALS.platformAccountRef;
 
-/** Plain SQL on the storm's database, which also holds the practice bank's books. */
-export function openDatabase(connectionString: string) {
-  const pool = new pg.Pool({ connectionString, max: 1, allowExitOnIdle: true });
-  // Dropping the database ends the idle connection.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => {
-    client.setTypeParser(pg.types.builtins.INT8, Number);
-    client.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  });
-  return async <Row extends pg.QueryResultRow>(text: string, ...values: unknown[]) =>
-    (await pool.query<Row>(text, values)).rows;
-}
-
-/** What happens at the bank without Zagaye asking. */
-export function createBank({ cluster, journal }: Stage) {
-  const post = (path: string, body: object) =>
+/** Triggers bank-initiated movements and records them in the journal. */
+export function createBankClient({ cluster, journal }: Runtime) {
+  const postMovement = (path: string, body: object) =>
     cluster.requestConsole<{ reference: string }>('POST', path, body);
 
   return {
-    async payIn(account: Account, amountKobo: number, details: InflowDetails = {}) {
+    async createInflow(account: Account, amountKobo: number, details: InflowDetails = {}) {
       const { accountRef, accountNumber } = account;
-      const { reference } = await post('/bank/inflow', { accountNumber, amountKobo, ...details });
+      const inflow = { accountNumber, amountKobo, ...details };
+      const { reference } = await postMovement('/bank/inflow', inflow);
       journal.postings.set(reference, { accountRef, kobo: amountKobo - (details.feeKobo ?? 0) });
-      journal.count('inflow', details.pending ? 'processing' : 'succeeded');
+      journal.recordOutcome('inflow', details.pending ? 'processing' : 'succeeded');
     },
-    async charge({ accountRef, accountNumber }: Account, amountKobo: number, bearer = accountRef) {
-      const { reference } = await post('/bank/charge', { accountNumber, amountKobo });
-      journal.postings.set(reference, { accountRef: bearer, kobo: -amountKobo });
-      journal.count('charge', 'succeeded');
+    /** `bearerRef` is the account that is expected to bear the charge in the end. */
+    async createCharge(account: Account, amountKobo: number, bearerRef = account.accountRef) {
+      const charge = { accountNumber: account.accountNumber, amountKobo };
+      const { reference } = await postMovement('/bank/charge', charge);
+      journal.postings.set(reference, { accountRef: bearerRef, kobo: -amountKobo });
+      journal.recordOutcome('charge', 'succeeded');
     },
-    async reverse(reference: string) {
+    async reverseMovement(reference: string) {
       const { error } = await createHttpClient(cluster.consoleUrl).request('/bank/reverse', {
         method: 'POST',
         headers: { 'content-type': 'application/json' },
         body: JSON.stringify({ reference }),
       });
-      journal.count('reversal', error?.code ?? 'succeeded');
+      journal.recordOutcome('reversal', error?.code ?? 'succeeded');
     },
   };
 }

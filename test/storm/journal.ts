@@ -1,12 +1,13 @@
 import type { Bid, Message, Order, Payment, PaymentRecipient } from '@zagaye/contract';
+import { type Counts, incrementCount } from './counts';
 
 /** A run fails unless each of these succeeds at least once. */
-const KINDS = [
+const OPERATION_KINDS = [
   'transfer',
   'transfer near a limit',
   'transfer near a cap',
   'withdrawal',
-  'double tap',
+  'duplicate payment',
   'inflow',
   'charge',
   'reversal',
@@ -29,42 +30,46 @@ const KINDS = [
   'message',
 ] as const;
 
-export type Kind = (typeof KINDS)[number];
+export type OperationKind = (typeof OPERATION_KINDS)[number];
 
-export interface PaymentTry {
+export interface PaymentAttempt {
   payerId: string;
-  /** The user who should get the money. Missing for a pot or another bank. */
+  /** Undefined when the money goes to a pot or another bank. */
   receiverId?: string;
   purpose: Payment['purpose'];
   recipient: PaymentRecipient;
   amountKobo: number;
-  acknowledged: Payment[];
-  /** A request went unanswered, so a later refusal doesn't prove that nothing was paid. */
-  unsure: boolean;
+  acknowledgements: Payment[];
+  /** A request without a response may still commit after a retry has been refused. */
+  hasUnansweredRequest: boolean;
 }
 
-/** What the clients did and were told. Nothing in it is read from the server's tables. */
+/** The clients' record of their requests and responses. Nothing in it comes from the database. */
 export function createJournal() {
-  const outcomes = new Map(KINDS.map((kind) => [kind, new Map<string, number>()]));
+  const outcomes = new Map(OPERATION_KINDS.map((kind) => [kind, new Map() as Counts]));
   const journal = {
-    operations: 0,
+    operationCount: 0,
     outcomes,
+    serverFaults: new Map() as Counts,
+    bankFaults: new Map() as Counts,
+    /** By cause. */
+    retries: new Map() as Counts,
     /** By idempotency key. */
-    payments: new Map<string, PaymentTry>(),
-    /** Inflows and charges, by the bank's reference: which account should bear how much. */
+    payments: new Map<string, PaymentAttempt>(),
+    /** The expected balance change of each inflow and charge, by bank reference. */
     postings: new Map<string, { accountRef: string; kobo: number }>(),
     messages: [] as Message[],
+    items: [] as { id: string; initialStock: number }[],
     orders: [] as Order[],
     bids: [] as Bid[],
     circles: [] as { id: string; organiserId: string }[],
-    count(kind: Kind, outcome: string) {
-      const counts = outcomes.get(kind)!;
-      counts.set(outcome, (counts.get(outcome) ?? 0) + 1);
-      journal.operations++;
+    /** `outcome` is 'succeeded', another payment state or an error code. */
+    recordOutcome(kind: OperationKind, outcome: string) {
+      incrementCount(outcomes.get(kind)!, outcome);
+      journal.operationCount++;
     },
-    neverSucceeded: () => KINDS.filter((kind) => !outcomes.get(kind)!.has('succeeded')),
+    listUncoveredKinds: () =>
+      OPERATION_KINDS.filter((kind) => !outcomes.get(kind)!.has('succeeded')),
   };
   return journal;
 }
-
-export type Journal = ReturnType<typeof createJournal>;

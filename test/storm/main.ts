@@ -1,61 +1,50 @@
-import { randomInt } from 'node:crypto';
-import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { parseArgs } from 'node:util';
 import { MINUTE_MS } from '@zagaye/contract';
-import { startCluster } from '../support/cluster';
-import { createJournal } from './journal';
+import { parseOptions } from './options';
 import { printViolations } from './report';
-import { type Plan, runStorm } from './storm';
-import { createWatch } from './watch';
+import { runStorm } from './run';
+import { startRuntime } from './runtime';
 
-const OPERATIONS_A_KILL = 400;
+// The timeout only ends a hung run, so it is far above the expected duration.
+const BASE_TIMEOUT_MS = 15 * MINUTE_MS;
+const TIMEOUT_PER_OPERATION_MS = 200;
+const TIMEOUT_PER_KILL_MS = 20_000;
 
-function wholeNumber(option: string, given: string, least: number, most: number) {
-  if (/^\d+$/.test(given) && Number(given) >= least && Number(given) <= most) return Number(given);
-  throw new Error(`--${option} takes a whole number from ${least} to ${most}.`);
-}
+/** The listeners stay registered: npm forwards Ctrl-C, and that second signal must not end cleanup. */
+const waitForSignal = () =>
+  new Promise<string>((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+  });
 
-function readPlan(): Plan {
-  const text = { type: 'string' } as const;
-  const { values } = parseArgs({ options: { seed: text, operations: text, kills: text } });
-  const operations = wholeNumber('operations', values.operations ?? '2000', 1, 200_000);
-  const usualKills = String(Math.ceil(operations / OPERATIONS_A_KILL));
-  return {
-    seed: values.seed ?? String(randomInt(1_000_000)),
-    operations,
-    kills: wholeNumber('kills', values.kills ?? usualKills, 0, 1_000),
-  };
-}
-
+/** Returns whether the run had no violations. */
 async function main() {
-  const plan = readPlan();
-  const { seed, operations, kills } = plan;
-  console.log(`Storm with --seed ${seed} --operations ${operations} --kills ${kills}`);
-  const interrupted = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  // npm passes Ctrl-C on, so the signal comes twice. The second must not cut the clean-up short.
-  process.on('SIGINT', () => {});
-  // Only to end a hang.
-  const limitMs = 10 * MINUTE_MS + 200 * operations + 20_000 * kills;
+  const options = parseOptions();
+  const { seed, operationCount, killCount } = options;
+  console.log(`Storm with --seed ${seed} --operations ${operationCount} --kills ${killCount}`);
+  const timeoutMs =
+    BASE_TIMEOUT_MS + TIMEOUT_PER_OPERATION_MS * operationCount + TIMEOUT_PER_KILL_MS * killCount;
 
-  const watch = createWatch();
-  const { onLine, onUnexpectedExit } = watch;
-  const cluster = await startCluster({ serverCount: 2, connections: 6, onLine, onUnexpectedExit });
+  const interruption = waitForSignal();
+  const runtime = await startRuntime(seed);
   try {
-    const found = await Promise.race([
-      runStorm({ cluster, watch, journal: createJournal() }, plan),
-      interrupted.then(() => ({ run: ['It was interrupted'] })),
-      sleep(limitMs, { run: ['It ran out of time'] }),
-    ]).catch((error: Error) => ({ run: [`It broke off: ${error.stack}`] }));
+    const results = await Promise.race([
+      runStorm(runtime, options),
+      interruption.then((signal) => ({ run: [`Interrupted by ${signal}`] })),
+      sleep(timeoutMs, { run: [`Timed out after ${timeoutMs} ms`] }),
+    ]).catch((error: Error) => ({ run: [`Aborted: ${error.stack}`] }));
 
-    const count = printViolations({ servers: watch.violations, ...found });
-    console.log(`\nSeed ${seed}: ${count} violations in ${Math.round(process.uptime())} s`);
-    return count === 0;
+    const violationsByCheck = { servers: runtime.monitor.violations, ...results };
+    const violationCount = Object.values(violationsByCheck).flat().length;
+    printViolations(violationsByCheck);
+    console.log(
+      `\nSeed ${seed}: ${violationCount} violations in ${Math.round(process.uptime())} s`,
+    );
+    return violationCount === 0;
   } finally {
-    await cluster.stop();
+    await runtime.stop();
   }
 }
 
 void main()
   .catch((error: Error) => console.error(error.message))
-  .then((passed) => process.exit(passed ? 0 : 1));
+  .then((hasPassed) => process.exit(hasPassed ? 0 : 1));

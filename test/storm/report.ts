@@ -1,38 +1,42 @@
-import type { Town } from './town';
+import type { Counts } from './counts';
+import type { Runtime } from './runtime';
 
-const SHOWN_OF_EACH_CHECK = 8;
+export type ViolationsByCheck = Record<string, string[]>;
 
-const listed = (counts: Iterable<[string, number]>) =>
+const MAX_PRINTED_PER_CHECK = 8;
+
+const formatCounts = (counts: Iterable<[string, number]>) =>
   [...counts]
-    .sort(([, one], [, other]) => other - one)
+    .sort(([, left], [, right]) => right - left)
     .map(([name, count]) => `${name} ${count}`)
     .join(', ');
 
-function printTable(title: string, rows: Iterable<[string, Map<string, number>]>) {
-  console.log(`\n${title.padEnd(24)}succeeded  otherwise`);
+function printTable(title: string, rows: Iterable<[string, Counts]>) {
+  console.log(`\n${title.padEnd(24)}succeeded  other outcomes`);
   for (const [name, counts] of rows) {
-    const others = listed([...counts].filter(([outcome]) => outcome !== 'succeeded'));
+    const others = formatCounts([...counts].filter(([outcome]) => outcome !== 'succeeded'));
     console.log(`${name.padEnd(24)}${String(counts.get('succeeded') ?? 0).padStart(9)}  ${others}`);
   }
 }
 
-export async function printCounts({ journal, query, watch }: Town, faults: Map<string, number>) {
-  printTable('Operation, as answered', journal.outcomes);
-  const ended = await query<{ handler: string; states: Record<string, number> }>(`
+export async function printStatistics({ journal, queryRows, monitor }: Runtime) {
+  printTable('Operation response', journal.outcomes);
+  const finalStates = await queryRows<{ handler: string; states: Record<string, number> }>(`
     select handler, json_object_agg(state, count) as states
     from (select handler, state, count(*) from payments group by 1, 2) counts group by 1 order by 1`);
   printTable(
-    'Payment, as it ended',
-    ended.map(({ handler, states }) => [handler, new Map(Object.entries(states))]),
+    'Final payment state',
+    finalStates.map(({ handler, states }) => [handler, new Map(Object.entries(states))]),
   );
-  console.log(`\nBank faults: ${listed(faults)}\nServer warnings: ${listed(watch.warnings)}\n`);
+  console.log(`\nServer faults: ${formatCounts(journal.serverFaults)}`);
+  console.log(`Bank faults: ${formatCounts(journal.bankFaults)}`);
+  console.log(`Client retries: ${formatCounts(journal.retries)}`);
+  console.log(`Server warnings: ${formatCounts(monitor.warnings)}\n`);
 }
 
-/** Returns how many there are. */
-export function printViolations(byCheck: Record<string, string[]>) {
-  for (const [check, found] of Object.entries(byCheck)) {
-    console.log(`${check}: ${found.length === 0 ? 'ok' : `${found.length} found`}`);
-    for (const violation of found.slice(0, SHOWN_OF_EACH_CHECK)) console.log(`  ${violation}`);
+export function printViolations(violationsByCheck: ViolationsByCheck) {
+  for (const [check, violations] of Object.entries(violationsByCheck)) {
+    console.log(`${check}: ${violations.length === 0 ? 'ok' : `FAILED (${violations.length})`}`);
+    for (const text of violations.slice(0, MAX_PRINTED_PER_CHECK)) console.log(`  ${text}`);
   }
-  return Object.values(byCheck).flat().length;
 }

@@ -1,77 +1,76 @@
 import { routes } from '@zagaye/contract';
 import { PLATFORM_REF } from '../bank';
-import { CAP_KOBO, type Town } from '../town';
-import type { Outflow } from './circles';
-import type { Outcome } from './payments';
+import type { StormContext } from '../context';
+import { type Counts, incrementCount } from '../counts';
+import { TIER_1_CAP_KOBO } from '../limits';
+import type { PotOutflow } from './circles';
+import { filterByBankStatus, type PaymentOutcome } from './payments';
 
-// The bank writes an account's lines under that account's lock, so their ids give their order.
-const HIGHEST_BALANCE = `
-  select max(balance) as kobo from (
-    select sum(m.amount_kobo
-      * case when m.to_ref = $1 then 1 else -1 end
-      * case when s.line ->> 'status' = 'reversed' then -1 else 1 end) over (order by s.id) as balance
-    from practice_bank.statement s
-    join practice_bank.movements m on m.reference = coalesce(s.line ->> 'reference', s.line ->> 'id')
-    where $1 in (m.from_ref, m.to_ref)
-  ) history`;
+/** Computes each account's balance, by bank account reference, without reading the ledger. */
+async function computeExpectedBalances(
+  { queryRows, journal, getUser }: StormContext,
+  outcomes: PaymentOutcome[],
+  outflows: PotOutflow[],
+) {
+  const balances: Counts = new Map();
+  const addKobo = (accountRef: string, kobo: number) => incrementCount(balances, accountRef, kobo);
+  const getAccountRef = (userId: string) => getUser(userId).accountRef;
 
-/** What each account should hold, worked out from what the clients did and never from the ledger. */
-async function expectedBalances(town: Town, outcomes: Outcome[], outflows: Outflow[]) {
-  const balances = new Map<string, number>();
-  const add = (ref: string, kobo: number) => balances.set(ref, (balances.get(ref) ?? 0) + kobo);
-  const refOf = (userId: string) => town.person(userId).accountRef;
-
-  const settled = await town.query<{ reference: string }>(
+  const movements = await queryRows<{ reference: string }>(
     `select reference from practice_bank.movements where status = 'succeeded'`,
   );
-  for (const { reference } of settled) {
-    const posting = town.journal.postings.get(reference);
-    if (posting) add(posting.accountRef, posting.kobo);
+  for (const { reference } of movements) {
+    const posting = journal.postings.get(reference);
+    if (posting) addKobo(posting.accountRef, posting.kobo);
   }
 
-  const standing = outcomes.filter(({ atBank }) => atBank === 'succeeded');
-  const paidOrders = new Set(
-    standing.filter(({ purpose }) => purpose === 'order').map(({ recipient }) => recipient.orderId),
+  const payments = filterByBankStatus(outcomes, 'succeeded');
+  const paidOrderIds = new Set(
+    payments.filter(({ purpose }) => purpose === 'order').map(({ recipient }) => recipient.orderId),
   );
-  for (const { purpose, recipient, payerId, receiverId, toRef, amountKobo, feeKobo } of standing) {
-    // The refund of a payment that the bank also reversed must have been taken back.
-    if (purpose === 'refund' && !paidOrders.has(recipient.orderId)) continue;
+  for (const { purpose, recipient, payerId, receiverId, toRef, amountKobo, feeKobo } of payments) {
+    // If the bank also reversed the order's payment, a correction must have undone the refund.
+    if (purpose === 'refund' && !paidOrderIds.has(recipient.orderId)) continue;
     const debitKobo = purpose === 'refund' ? amountKobo - feeKobo : amountKobo;
     const creditKobo = purpose === 'refund' ? amountKobo : amountKobo - feeKobo;
-    add(refOf(payerId), -debitKobo);
-    add(PLATFORM_REF, debitKobo - creditKobo);
-    if (purpose !== 'withdrawal') add(receiverId ? refOf(receiverId) : toRef!, creditKobo);
+    addKobo(getAccountRef(payerId), -debitKobo);
+    addKobo(PLATFORM_REF, debitKobo - creditKobo);
+    if (purpose === 'withdrawal') continue;
+    addKobo(receiverId ? getAccountRef(receiverId) : toRef!, creditKobo);
   }
 
   for (const { potRef, userId, kobo } of outflows) {
-    add(potRef, -kobo);
-    add(refOf(userId), kobo);
+    addKobo(potRef, -kobo);
+    addKobo(getAccountRef(userId), kobo);
   }
   return balances;
 }
 
-/** The clients' records, the bank's books and each user's Wallet screen must all agree. */
-export async function checkBalances(town: Town, outcomes: Outcome[], outflows: Outflow[]) {
-  const problems: string[] = [];
-  const expected = await expectedBalances(town, outcomes, outflows);
-  const accounts = await town.query<{ ref: string; name: string; kobo: number }>(
+/** The journal, the bank and each user's GET /wallet must agree on every balance. */
+export async function checkBalances(
+  context: StormContext,
+  outcomes: PaymentOutcome[],
+  outflows: PotOutflow[],
+) {
+  const violations: string[] = [];
+  const expectedBalances = await computeExpectedBalances(context, outcomes, outflows);
+  const accounts = await context.queryRows<{ ref: string; name: string; kobo: number }>(
     'select ref, name, balance_kobo as kobo from practice_bank.accounts',
   );
   for (const { ref, name, kobo } of accounts) {
-    const has = `${name} (${ref}) has ${kobo} kobo at the bank`;
-    const dueKobo = expected.get(ref) ?? 0;
-    if (kobo !== dueKobo) problems.push(`${has}, and ${dueKobo} by the clients' records`);
+    const prefix = `${name} (${ref}) has ${kobo} kobo at the bank`;
+    const expectedKobo = expectedBalances.get(ref) ?? 0;
+    if (kobo !== expectedKobo) violations.push(`${prefix}, expected ${expectedKobo}`);
 
-    const owner = town.everyone.find(({ accountRef }) => accountRef === ref);
+    const owner = context.allUsers.find(({ accountRef }) => accountRef === ref);
     if (!owner) continue;
-    const { balanceKobo, heldKobo, owedKobo } = await owner.read(routes.getWallet, {});
-    const spendable = Math.min(Math.max(kobo, 0), owner.tier === 1 ? CAP_KOBO : Infinity);
-    if (balanceKobo !== spendable || balanceKobo + heldKobo - owedKobo !== kobo) {
-      problems.push(`${has}, but sees ${balanceKobo}, with ${heldKobo} held and ${owedKobo} owed`);
+    const { balanceKobo, heldKobo, owedKobo } = await owner.callOrThrow(routes.getWallet, {});
+    const capKobo = owner.tier === 1 ? TIER_1_CAP_KOBO : Infinity;
+    const spendableKobo = Math.min(Math.max(kobo, 0), capKobo);
+    if (balanceKobo !== spendableKobo || balanceKobo + heldKobo - owedKobo !== kobo) {
+      const wallet = JSON.stringify({ balanceKobo, heldKobo, owedKobo });
+      violations.push(`${prefix}, but GET /wallet returns ${wallet}`);
     }
   }
-
-  const [highest] = await town.query<{ kobo: number }>(HIGHEST_BALANCE, town.saver.accountRef);
-  if (highest!.kobo > CAP_KOBO) problems.push(`Transfers passed a cap, to ${highest!.kobo} kobo`);
-  return problems;
+  return violations;
 }

@@ -1,63 +1,68 @@
 import { type Circle, type CircleRound, routes } from '@zagaye/contract';
-import type { Town } from '../town';
-import type { Outcome } from './payments';
+import type { StormContext } from '../context';
+import { filterByBankStatus, type PaymentOutcome } from './payments';
 
-/** Money that should have left a pot for a user. */
-export interface Outflow {
+/** An expected payout or refund from a pot to a user. */
+export interface PotOutflow {
   potRef: string;
   userId: string;
   kobo: number;
 }
 
-const withStatus = (outcomes: Outcome[], status: string) =>
-  outcomes.filter(({ atBank }) => atBank === status);
-
-function* faultsOf(circle: Circle, round: CircleRound, paidIn: Outcome[]) {
-  const standing = withStatus(paidIn, 'succeeded');
+function* findRoundViolations(circle: Circle, round: CircleRound, contributions: PaymentOutcome[]) {
+  const succeeded = filterByBankStatus(contributions, 'succeeded');
   for (const [index, { userId }] of circle.members.entries()) {
-    const times = standing.filter(({ payerId }) => payerId === userId).length;
-    const [state, mark] = [round.states[index], round.marks[index]];
-    const isRefundDue = times > 0 && circle.state === 'cancelled';
-    if (times !== Number(state === 'paid') || isRefundDue !== (mark === 'refunded')) {
-      yield `shows ${userId} as ${mark ?? state} after ${times} payments`;
+    const paymentCount = succeeded.filter(({ payerId }) => payerId === userId).length;
+    const state = round.states[index];
+    const mark = round.marks[index];
+    const isRefundDue = paymentCount > 0 && circle.state === 'cancelled';
+    if (paymentCount !== Number(state === 'paid') || isRefundDue !== (mark === 'refunded')) {
+      yield `shows user ${userId} as ${mark ?? state} after ${paymentCount} payments`;
     }
-    if (mark === 'processing') yield `still shows ${userId} as processing`;
+    if (mark === 'processing') yield `still shows user ${userId} as processing`;
   }
-  if (round.payout) yield `still has a payout ${round.payout}`;
-  if (standing.length === circle.memberCount && !round.release && circle.state !== 'cancelled') {
+  if (round.payout) yield `has a payout that is still ${round.payout}`;
+  if (succeeded.length === circle.memberCount && !round.release && circle.state !== 'cancelled') {
     yield 'is fully paid but not released';
   }
 
-  // A contribution that the bank took back may have been paid out first.
-  const everPaid = standing.length + withStatus(paidIn, 'reversed').length;
-  const shares = round.paidOutKobo / circle.amountKobo;
-  const isRight = round.release
-    ? shares >= standing.length && shares <= Math.min(everPaid, circle.memberCount)
-    : shares === 0;
-  if (!isRight) yield `paid out ${shares} contributions, of ${standing.length} paid in`;
+  // A reversed contribution may have been paid out before its reversal.
+  const reversedCount = filterByBankStatus(contributions, 'reversed').length;
+  const min = round.release ? succeeded.length : 0;
+  const max = round.release ? Math.min(succeeded.length + reversedCount, circle.memberCount) : 0;
+  const paidOutCount = round.paidOutKobo / circle.amountKobo;
+  if (!Number.isInteger(paidOutCount) || paidOutCount < min || paidOutCount > max) {
+    yield `paid out ${paidOutCount} contributions, expected ${min} to ${max}`;
+  }
 }
 
-/** Holds each grid against what its members paid, and says where each pot's money should be. */
-export async function checkCircles(town: Town, outcomes: Outcome[]) {
-  const problems: string[] = [];
-  const outflows: Outflow[] = [];
-  for (const { id, organiserId } of town.journal.circles) {
-    const circle = await town.person(organiserId).read(routes.getCircle, { id });
-    const contributions = outcomes.filter(({ recipient }) => recipient.circleId === id);
+/**
+ * Compares each circle's grid with the journalled contributions. The balance check then verifies
+ * the returned outflows against the bank.
+ */
+export async function checkCircles({ journal, getUser }: StormContext, outcomes: PaymentOutcome[]) {
+  const violations: string[] = [];
+  const outflows: PotOutflow[] = [];
+  for (const { id, organiserId } of journal.circles) {
+    const circle = await getUser(organiserId).callOrThrow(routes.getCircle, { id });
+    const circlePayments = outcomes.filter(({ recipient }) => recipient.circleId === id);
     for (const round of circle.rounds) {
-      const paidIn = contributions.filter(({ recipient }) => recipient.round === round.round);
-      for (const fault of faultsOf(circle, round, paidIn)) {
-        problems.push(`Round ${round.round} of circle ${id} ${fault}`);
+      const contributions = circlePayments.filter(
+        ({ recipient }) => recipient.round === round.round,
+      );
+      for (const violation of findRoundViolations(circle, round, contributions)) {
+        violations.push(`Round ${round.round} of circle ${id} ${violation}`);
       }
-      const potRef = paidIn.find(({ toRef }) => toRef)?.toRef;
+
+      const potRef = contributions.find(({ toRef }) => toRef)?.toRef;
       if (!potRef) continue;
-      const { userId } = circle.members[round.round - 1]!;
-      outflows.push({ potRef, userId, kobo: round.paidOutKobo });
+      const collectorId = circle.members[round.round - 1]!.userId;
+      outflows.push({ potRef, userId: collectorId, kobo: round.paidOutKobo });
       if (circle.state !== 'cancelled') continue;
-      for (const { payerId, amountKobo } of withStatus(paidIn, 'succeeded')) {
+      for (const { payerId, amountKobo } of filterByBankStatus(contributions, 'succeeded')) {
         outflows.push({ potRef, userId: payerId, kobo: amountKobo });
       }
     }
   }
-  return { problems, outflows };
+  return { violations, outflows };
 }

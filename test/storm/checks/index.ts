@@ -1,19 +1,22 @@
-import type { Town } from '../town';
+import type { StormContext } from '../context';
+import type { ViolationsByCheck } from '../report';
 import { checkBalances } from './balances';
 import { checkCircles } from './circles';
+import { checkLimits } from './limits';
 import { checkPayments } from './payments';
 import { checkRecords } from './records';
 
-/** What each check finds once all is quiet. Only the last leans on the server's own audit. */
-export async function checkEverything(town: Town): Promise<Record<string, string[]>> {
-  const { outcomes, problems: payments } = await checkPayments(town);
-  const { outflows, problems: circles } = await checkCircles(town, outcomes);
+/** Call it when no work is pending. Only `audit` relies on the server's own checking code. */
+export async function checkInvariants(context: StormContext): Promise<ViolationsByCheck> {
+  const { outcomes, violations: payments } = await checkPayments(context);
+  const { outflows, violations: circles } = await checkCircles(context, outcomes);
   return {
-    mix: town.journal.neverSucceeded().map((kind) => `"${kind}" never succeeded`),
+    coverage: context.journal.listUncoveredKinds().map((kind) => `"${kind}" never succeeded`),
     payments,
+    limits: await checkLimits(context, outcomes),
     circles,
-    balances: await checkBalances(town, outcomes, outflows),
-    records: await checkRecords(town),
-    audit: await town.cluster.audit(),
+    balances: await checkBalances(context, outcomes, outflows),
+    records: await checkRecords(context),
+    audit: await context.cluster.audit(),
   };
 }

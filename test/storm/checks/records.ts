@@ -1,19 +1,20 @@
-import type { Town } from '../town';
+import type { StormContext } from '../context';
 
-// Each query lists what breaks its rule. `$1` is the clients' record, as JSON.
+// Each query returns one row per violation.
 
 const ORDER_LINES = `orders o, jsonb_to_recordset(o.lines) as line("itemId" uuid, qty int)`;
 
-const STANDING_AT_BANK = `(
+const SUCCEEDED_PAYMENTS_BY_ORDER = `(
   select p.recipient ->> 'orderId' as id,
     count(*) filter (where p.purpose = 'order') as payments,
     count(*) filter (where p.purpose = 'refund') as refunds
   from payments p join practice_bank.movements m on m.reference = p.provider_ref
   where m.status = 'succeeded' group by 1)`;
 
-const AGAINST_CLIENTS = {
+/** `$1` is the journal's list of the same name, as JSON. */
+const JOURNAL_QUERIES = {
   messages: `
-    select format('Acknowledged message %s is stored %s times as it was sent', sent.id, count(m.id))
+    select format('Acknowledged message %s has %s rows, expected 1 identical row', sent.id, count(m.id))
     from json_to_recordset($1)
       as sent(id uuid, "clientId" uuid, "conversationId" uuid, seq int, body text)
     left join messages m on m.client_id = sent."clientId"
@@ -21,17 +22,21 @@ const AGAINST_CLIENTS = {
     having count(m.id) <> 1 or bool_or((m.id, m.conversation_id, m.seq, m.body)
       <> (sent.id, sent."conversationId", sent.seq, sent.body))`,
   orders: `
-    select format('Order %s is not as its buyer was told', id)
-    from json_to_recordset($1) as told(id uuid, "totalKobo" bigint) full join orders o using (id)
-    where told."totalKobo" is distinct from o.total_kobo and not (told.id is null and o.held)`,
+    select format('Order %s has total_kobo %L, acknowledged %L', id, o.total_kobo, acked."totalKobo")
+    from json_to_recordset($1) as acked(id uuid, "totalKobo" bigint) full join orders o using (id)
+    where acked."totalKobo" is distinct from o.total_kobo and not (acked.id is null and o.held)`,
   bids: `
-    select format('Acknowledged bid %s is missing, or above its auction''s highest', told.id)
-    from json_to_recordset($1) as told(id uuid, "amountKobo" bigint)
+    select format('Acknowledged bid %s is missing, or above its auction''s highest', acked.id)
+    from json_to_recordset($1) as acked(id uuid, "amountKobo" bigint)
     left join bids b using (id) left join auctions a on a.id = b.auction_id
-    where (told."amountKobo" <= a.highest_bid_kobo) is not true`,
-  stock: `
-    select format('Item %s opened with %s units, and has %s with %s out', i.id, opening.stock, i.stock, units.taken)
-    from json_to_recordset($1) as opening(id uuid, stock int) join items i using (id)
+    where (acked."amountKobo" <= a.highest_bid_kobo) is not true`,
+  circles: `
+    select format('Circle %s was not acknowledged to any client', id)
+    from circles left join json_to_recordset($1) as acked(id uuid) using (id) where acked.id is null`,
+  items: `
+    select format('Item %s had initial stock %s, but has %s in stock and %s sold or held',
+      i.id, created."initialStock", i.stock, coalesce(units.taken, 0))
+    from json_to_recordset($1) as created(id uuid, "initialStock" int) join items i using (id)
     left join (
       select id, sum(taken) as taken, sum(unrefunded) as unrefunded from (
         select line."itemId" as id,
@@ -43,11 +48,11 @@ const AGAINST_CLIENTS = {
       ) claims group by id
     ) units using (id)
     -- Units that a refund put back can be sold again before the bank reverses that refund.
-    where i.stock < 0 or i.stock + coalesce(units.taken, 0) - opening.stock
+    where i.stock < 0 or i.stock + coalesce(units.taken, 0) - created."initialStock"
       not between 0 and coalesce(units.unrefunded, 0)`,
 };
 
-const AGAINST_BANK_AND_RULES = [
+const INVARIANT_QUERIES = [
   `select format('Payment %s (%s) is still processing', id, handler)
    from payments where state = 'processing'`,
 
@@ -71,7 +76,7 @@ const AGAINST_BANK_AND_RULES = [
 
   `select format('Order %s is %s on %s payments and %s refunds', o.id,
      coalesce(o.processing || ' processing', o.state), s.payments, s.refunds)
-   from orders o left join ${STANDING_AT_BANK} s on s.id = o.id::text
+   from orders o left join ${SUCCEEDED_PAYMENTS_BY_ORDER} s on s.id = o.id::text
    where o.processing is not null
      or coalesce(s.payments, 0) <> (o.state not in ('pending', 'cancelled'))::int
      or o.state <> 'cancelled' and coalesce(s.refunds, 0) <> (o.state = 'refunded')::int`,
@@ -90,21 +95,20 @@ const AGAINST_BANK_AND_RULES = [
   `select format('Room %s counts %s members, and has %s', r.id, r.member_count, count(*))
    from rooms r join room_seats s on s.room_id = r.id group by r.id having r.member_count <> count(*)`,
 
-  `select format('The transfer or order %s has %s cards', shown.id, count(m.id))
-   from (select id from payments where purpose = 'transfer' union all select id from orders) shown
-   left join messages m on m.ref_id = shown.id group by shown.id having count(m.id) <> 1`,
+  `select format('The transfer or order %s has %s cards', subject.id, count(m.id))
+   from (select id from payments where purpose = 'transfer' union all select id from orders) subject
+   left join messages m on m.ref_id = subject.id group by subject.id having count(m.id) <> 1`,
 
   `select format('Chat %s has a gap in its sequence numbers', conversation_id)
    from messages group by conversation_id having count(*) <> max(seq)`,
 ];
 
-/** Holds the server's tables against the clients' records, the bank's books and plain rules. */
-export async function checkRecords({ query, journal, openingStock }: Town) {
-  const records = { ...journal, stock: [...openingStock].map(([id, stock]) => ({ id, stock })) };
-  const names = Object.keys(AGAINST_CLIENTS) as (keyof typeof AGAINST_CLIENTS)[];
-  const found = await Promise.all([
-    ...names.map((name) => query(AGAINST_CLIENTS[name], JSON.stringify(records[name]))),
-    ...AGAINST_BANK_AND_RULES.map((rule) => query(rule)),
+/** Compares the server's tables with the journal, with the bank's tables and with each other. */
+export async function checkRecords({ queryRows, journal }: StormContext) {
+  const names = Object.keys(JOURNAL_QUERIES) as (keyof typeof JOURNAL_QUERIES)[];
+  const results = await Promise.all([
+    ...names.map((name) => queryRows(JOURNAL_QUERIES[name], JSON.stringify(journal[name]))),
+    ...INVARIANT_QUERIES.map((query) => queryRows(query)),
   ]);
-  return found.flat().map((row): string => row.format);
+  return results.flat().map((row): string => row.format);
 }

@@ -1,0 +1,48 @@
+import { type Counts, incrementCount } from './counts';
+
+const ERROR_LEVEL = 50;
+const CONNECTION_ERROR = /57P01|Connection terminated|not queryable|ECONNRESET|EPIPE/;
+// Its cron schedule can fire mid-run, when the ledger lags the bank by the undelivered webhooks.
+const DAILY_AUDIT_MESSAGE = 'the audit found problems';
+const MAX_OUTPUT_LENGTH = 2_000;
+
+/** Records as a violation each crash, 500 and error log that no injected fault accounts for. */
+export function createMonitor() {
+  const violations: string[] = [];
+  const warnings: Counts = new Map();
+  const cutServers = new Set<string>();
+  const unstructuredOutput = new Map<string, string>();
+
+  return {
+    violations,
+    warnings,
+    allowConnectionErrors: (serverName: string) => void cutServers.add(serverName),
+    forbidConnectionErrors: (serverName: string) => void cutServers.delete(serverName),
+
+    /** On a server whose connections were cut, `onLine` classifies the 500 by its logged cause. */
+    onServerError(serverName: string, requestName: string) {
+      if (!cutServers.has(serverName))
+        violations.push(`${serverName}: ${requestName} returned 500`);
+    },
+
+    onLine(processName: string, line: string) {
+      if (!/^\{"level".*\}$/.test(line)) {
+        const output = `${unstructuredOutput.get(processName) ?? ''}\n${line}`;
+        unstructuredOutput.set(processName, output.slice(-MAX_OUTPUT_LENGTH));
+        return;
+      }
+      const level = Number(/\d+/.exec(line));
+      const message = /"msg":"([^":;]*)/.exec(line)?.[1] ?? '';
+      if (level < ERROR_LEVEL || message === DAILY_AUDIT_MESSAGE) {
+        incrementCount(warnings, message.replace(/\d+/g, 'N'));
+      } else if (!(cutServers.has(processName) && CONNECTION_ERROR.test(line))) {
+        violations.push(`${processName} logged an error: ${line}`);
+      }
+    },
+
+    onUnexpectedExit(serverName: string, exitReason: string) {
+      const output = unstructuredOutput.get(serverName) ?? '';
+      violations.push(`${serverName} exited unexpectedly (${exitReason})${output}`);
+    },
+  };
+}
