@@ -60,10 +60,11 @@ export async function withConnection<T>(url: string, work: (client: pg.Client) =
 const fromOutside = (url: string, work: (client: pg.Client, name: string) => Promise<unknown>) =>
   withConnection(siblingDatabase(url, 'postgres'), (client) => work(client, databaseName(url)));
 
-export async function createDatabase(url: string) {
+export async function createDatabase(url: string, templateName = 'template0') {
+  const template = pg.escapeIdentifier(templateName);
   await fromOutside(url, (client, name) =>
     client
-      .query(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`)
+      .query(`create database ${pg.escapeIdentifier(name)} template ${template} encoding 'UTF8'`)
       .catch((cause: Error) => {
         throw new SetupError(
           `PostgreSQL wouldn't create the database "${name}" for "${client.user}" (${cause.message}).`,

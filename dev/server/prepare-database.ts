@@ -27,7 +27,10 @@ async function wipe(client: pg.Client, url: string) {
  * Creates the database if it is missing, throws away a seed that was interrupted, and runs `seed`
  * if nobody has signed up yet. Returns whether the database holds the sample market.
  */
-export async function prepareDatabase(url: string, seed?: () => Promise<void>): Promise<boolean> {
+export async function prepareDatabase(
+  url: string,
+  seed?: () => Promise<unknown>,
+): Promise<boolean> {
   await createDatabaseIfMissing(url);
   return withConnection(url, async (client) => {
     // A second run waits here, so that it never takes a seed in progress for an interrupted one.

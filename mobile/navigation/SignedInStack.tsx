@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { auctionsScreens } from '@/screens/auctions';
 import { chatsScreens } from '@/screens/chats';
 import { circlesScreens } from '@/screens/circles';
@@ -10,6 +10,7 @@ import { profileScreens } from '@/screens/profile';
 import { roomsScreens } from '@/screens/rooms';
 import { walletScreens } from '@/screens/wallet';
 import { pathOf } from './links';
+import { RouteFrame } from './RouteFrame';
 import { Tabs } from './Tabs';
 import type { Screens, StackParams } from './types';
 import { useNotifications } from './useNotifications';
@@ -37,9 +38,12 @@ export function SignedInStack() {
       screenOptions={{ headerShown: false }}
       // A link can point an open screen at another chat or order, where nothing typed may follow.
       screenLayout={({ route, children }) => (
-        <Fragment key={route.name === 'Tabs' ? route.name : pathOf({ routes: [route] })}>
+        <RouteFrame
+          route={route}
+          key={route.name === 'Tabs' ? route.name : pathOf({ routes: [route] })}
+        >
           {children}
-        </Fragment>
+        </RouteFrame>
       )}
     >
       {Object.entries(screens).map(([name, component]) => (

@@ -5,6 +5,7 @@ import { circlesTab } from '@/screens/circles';
 import { marketTab } from '@/screens/market';
 import { roomsTab } from '@/screens/rooms';
 import { walletTab } from '@/screens/wallet';
+import { RouteFrame } from './RouteFrame';
 import { TabBar, type TabLooks } from './TabBar';
 import type { TabParams } from './types';
 
@@ -23,6 +24,7 @@ export function Tabs() {
     <>
       <Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={(props) => <RouteFrame {...props} />}
         tabBar={(props) => <TabBar {...props} looks={LOOKS} />}
       >
         <Screen name="Chats" component={chatsTab.screen} />

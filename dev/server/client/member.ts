@@ -58,6 +58,15 @@ function paymentCalls({ call, attempt }: Client, pin: string) {
   };
 }
 
+/** Binds a signed-in `account` to the server at `url`. */
+export function createMember<Account extends { token: string; pin: string }>(
+  url: string,
+  account: Account,
+) {
+  const client = createClient(url, account.token);
+  return { ...account, ...client, ...paymentCalls(client, account.pin) };
+}
+
 /** A transfer from another bank into the member's account. It has landed when this returns. */
 export async function fund(
   consoleUrl: string,
@@ -92,8 +101,7 @@ export async function signUp({ url, consoleUrl }: Addresses, details: SignUpDeta
   }
   if (balanceKobo > 0) await fund(consoleUrl, client, balanceKobo);
 
-  const facts = { id, name, phone, pin, token, legalName, bvn, nin, dateOfBirth };
-  return { ...facts, ...client, ...paymentCalls(client, pin) };
+  return createMember(url, { id, name, phone, pin, token, legalName, bvn, nin, dateOfBirth });
 }
 
 export type Member = Awaited<ReturnType<typeof signUp>>;

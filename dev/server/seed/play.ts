@@ -37,7 +37,10 @@ const say: Seed['say'] = async (member, conversationId, content) => {
   return sent.message.id;
 };
 
-/** Plays the sample market's history through the routes of a private server, ending at real time. */
+/**
+ * Replays the seed's history through the routes of a private server, ending at real time.
+ * Returns the seeded members with their session tokens.
+ */
 export async function playHistory(databaseUrl: string, log: Logger) {
   const { start, at, day, steps } = createTimeline(new Date());
   const backend = await startBackend({ databaseUrl, log, startAt: start });
@@ -69,6 +72,7 @@ export async function playHistory(databaseUrl: string, log: Logger) {
 
     const problems = await backend.server().audit();
     if (problems.length > 0) throw new Error(`The seed's books are wrong: ${problems.join('; ')}`);
+    return seed.cast;
   } finally {
     await backend.close();
   }

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ForgotPin } from '@/components/profile/ForgotPin';
+import { RouteFrame } from '@/navigation/RouteFrame';
 import { useAppSelector } from '@/store/hooks';
 import { selectSessionStatus, selectUser } from '@/store/session';
 import { ChoosePinScreen } from './ChoosePinScreen';
@@ -16,7 +17,10 @@ export function Onboarding() {
   const status = useAppSelector(selectSessionStatus);
   const user = useAppSelector(selectUser);
   return (
-    <Navigator screenOptions={{ headerShown: false }}>
+    <Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={(props) => <RouteFrame {...props} />}
+    >
       {status === 'signedOut' && (
         <>
           <Screen name="Welcome" component={WelcomeScreen} />

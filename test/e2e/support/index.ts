@@ -1,4 +1,4 @@
 export { expect } from '@playwright/test';
 export { test } from './fixtures';
-export { goOffline, goOnline, stallSocket } from './network';
+export { failCalls, goOffline, goOnline, stallSocket } from './network';
 export { enterPin, openTab, shown } from './steps';

@@ -1,4 +1,5 @@
 import type { BrowserContext, Page, WebSocketRoute } from '@playwright/test';
+import { ERROR_STATUS, routes } from '@zagaye/contract';
 import { EXPORTED_API_PORT } from './web-export';
 
 interface Link {
@@ -50,3 +51,17 @@ export function stallSocket(page: Page, lose: 'everything' | 'replies' = 'everyt
 
 /** No REST call is answered from now on. */
 export const holdCalls = (page: Page) => page.context().route(isApiCall, () => {});
+
+/** Answers every REST call except the health check with a 500, until `goOnline`. */
+export async function failCalls(page: Page) {
+  const error = { code: 'server_error', message: 'Something went wrong. Please try again.' };
+  await page.context().route(isApiCall, (call) =>
+    new URL(call.request().url()).pathname === routes.health.path
+      ? call.continue()
+      : call.fulfill({
+          status: ERROR_STATUS.server_error,
+          headers: { 'Access-Control-Allow-Origin': '*' },
+          json: { error },
+        }),
+  );
+}

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
 import { type BackendOptions, startBackend } from '../../../dev/server/backend';
 import type { Faults } from '../../../dev/server/bank/faults';
 import { createConsoleClient } from '../../../dev/server/client/console';
@@ -12,6 +12,7 @@ import {
 } from '../../../dev/server/client/member';
 import {
   createDatabase,
+  databaseName,
   devDatabaseUrl,
   dropDatabase,
   siblingDatabase,
@@ -19,16 +20,20 @@ import {
 import { mediaFolderOf } from '../../../dev/server/dev-server';
 import { createLogger } from '../../../server/src/platform/log';
 
-export type WorldOptions = Pick<BackendOptions, 'port' | 'consolePort' | 'ports' | 'startAt'>;
+export type WorldOptions = Pick<BackendOptions, 'port' | 'consolePort' | 'ports' | 'startAt'> & {
+  /** The URL of a database to start from a copy of, with its uploads. */
+  templateUrl?: string;
+};
 
 /** A Tuesday, 09:00 in Lagos. The clock runs on from here. */
 const WORLD_START = new Date('2030-03-05T09:00:00+01:00');
 const ERROR_LEVEL = 50;
 
-/** A new, empty database on the server that DATABASE_URL names. */
-export async function createScratchDatabase() {
+/** Creates a database on the server that DATABASE_URL names: empty, or a copy of `templateUrl`. */
+export async function createScratchDatabase(templateUrl?: string) {
   const url = siblingDatabase(devDatabaseUrl(), `zagaye_test_${randomBytes(8).toString('hex')}`);
-  await createDatabase(url);
+  await createDatabase(url, templateUrl && databaseName(templateUrl));
+  if (templateUrl) await cp(mediaFolderOf(templateUrl), mediaFolderOf(url), { recursive: true });
   return {
     url,
     async drop() {
@@ -39,7 +44,7 @@ export async function createScratchDatabase() {
 }
 
 /** A real server and its stand-ins, on free ports and a database of their own. */
-export async function startWorld(options: WorldOptions = {}) {
+export async function startWorld({ templateUrl, ...options }: WorldOptions = {}) {
   const logs: Record<string, unknown>[] = [];
   const log = createLogger('info', {
     write(line) {
@@ -49,7 +54,7 @@ export async function startWorld(options: WorldOptions = {}) {
     },
   });
 
-  const database = await createScratchDatabase();
+  const database = await createScratchDatabase(templateUrl);
   const backend = await startBackend({
     databaseUrl: database.url,
     log,

@@ -1,0 +1,12 @@
+export {
+  enterPin,
+  expect,
+  failCalls,
+  goOffline,
+  goOnline,
+  openTab,
+  shown,
+} from '../../e2e/support';
+export { captureScreen } from './capture';
+export { test } from './fixtures';
+export { captureFailing, captureOffline } from './states';
