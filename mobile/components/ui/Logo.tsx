@@ -1,13 +1,22 @@
 import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { useTheme, type Theme, type Tone } from '@/theme';
 
+// Lengths are fractions of the logo's side.
+const RING_RADIUS = 0.36;
+const STROKE_WIDTH = 0.04;
+const DOT_RADIUS = 0.095;
+const FILLED_DOT_RADIUS = 0.13;
 const DOT_COUNT = 8;
-const RING_RADIUS = 36;
 
 const DOTS = Array.from({ length: DOT_COUNT }, (_, index) => {
   const angle = ((index + 1) / DOT_COUNT) * 2 * Math.PI;
-  return { cx: RING_RADIUS * Math.sin(angle), cy: -RING_RADIUS * Math.cos(angle) };
+  const isFilled = index === 0;
+  return {
+    x: 0.5 + RING_RADIUS * Math.sin(angle),
+    y: 0.5 - RING_RADIUS * Math.cos(angle),
+    radius: isFilled ? FILLED_DOT_RADIUS : DOT_RADIUS,
+    isFilled,
+  };
 });
 
 interface LogoProps {
@@ -19,22 +28,26 @@ interface LogoProps {
 
 /** The mark: a circle's members, with the one whose turn it is filled in. */
 export function Logo({ size = 'xl', tone = 'accent' }: LogoProps) {
-  const { colors, sizes } = useTheme();
+  const { colors, radii, sizes } = useTheme();
   const side = sizes.avatar[size];
   return (
-    <View accessible role="img" aria-label="Zagaye">
-      <Svg width={side} height={side} viewBox="-50 -50 100 100">
-        {DOTS.map((centre, index) => (
-          <Circle
-            key={index}
-            {...centre}
-            r={index === 0 ? 11 : 7.5}
-            fill={index === 0 ? colors[tone] : 'none'}
-            stroke={colors[tone]}
-            strokeWidth={4}
-          />
-        ))}
-      </Svg>
+    <View accessible role="img" aria-label="Zagaye" style={{ width: side, height: side }}>
+      {DOTS.map(({ x, y, radius, isFilled }, index) => (
+        <View
+          key={index}
+          style={{
+            position: 'absolute',
+            left: (x - radius) * side,
+            top: (y - radius) * side,
+            width: 2 * radius * side,
+            height: 2 * radius * side,
+            borderRadius: radii.pill,
+            borderWidth: STROKE_WIDTH * side,
+            borderColor: colors[tone],
+            backgroundColor: isFilled ? colors[tone] : undefined,
+          }}
+        />
+      ))}
     </View>
   );
 }

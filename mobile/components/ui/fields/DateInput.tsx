@@ -1,6 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { LAGOS_ZONE } from '@zagaye/contract';
-import { clamp, format, parseISO } from 'date-fns';
+import { clamp } from 'date-fns/clamp';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
