@@ -24,6 +24,18 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: APP_SOURCE, rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: [...APP_SOURCE, 'contract/**/*.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: 'Import by subpath: Metro bundles all that an index exports.',
+        },
+      ],
+    },
+  },
   { files: [...SERVER_SOURCE, 'test/**/*.ts'], extends: [typescript.configs.recommended] },
   {
     // A query that nobody awaits runs outside its transaction, or never.
