@@ -1,4 +1,5 @@
 import { routes } from '@zagaye/contract';
+import { completePotOpenings } from '../ledger/pots';
 import type { PayingArea } from '../payments/purpose';
 import { sendCsv } from '../platform/csv';
 import { endpoint } from '../platform/endpoint';
@@ -54,7 +55,7 @@ export const circlesArea: PayingArea = {
     ),
   ],
   purposes: [contribution, potPayout, potRefund],
-  sweeps: [releaseOverdueRounds, retryShortPots, sendReminders],
+  sweeps: [completePotOpenings, releaseOverdueRounds, retryShortPots, sendReminders],
   audit: auditCircles,
   deletionBlockers,
   forgetUser,

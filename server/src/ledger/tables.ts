@@ -28,6 +28,19 @@ export const ledgerAccounts = pgTable(
   ],
 );
 
+/** Pots that the partner was asked to open. A row is deleted after its pot has been linked. */
+export const potOpenings = pgTable(
+  'pot_openings',
+  {
+    accountId: uuid()
+      .primaryKey()
+      .references(() => ledgerAccounts.id),
+    name: text().notNull(),
+    retryAt: timeColumn().notNull(),
+  },
+  (opening) => [index().on(opening.retryAt)],
+);
+
 /** A row is a debit and its equal credit, so none can be unbalanced. A trigger forbids changes. */
 export const postings = pgTable(
   'postings',

@@ -4,6 +4,7 @@ import { findAccountId, OUTSIDE, PLATFORM } from '../ledger/accounts';
 import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
 import { transaction, violatesUnique } from '../platform/database';
+import { Refusal } from '../platform/refusal';
 import type { Movement } from '../ports/partner';
 import { readWalletOfAccount } from '../wallets/read';
 import { netOf, partiesOf, scopeKey } from './present';
@@ -41,13 +42,24 @@ export const charge: Purpose = {
   },
 };
 
-type Unasked = Exclude<Movement, { type: 'transfer' }>;
+/** Expected while an opening is unconfirmed. It gives a webhook a 503, so the partner retries. */
+export class UnlinkedAccountError extends Refusal {
+  constructor(accountRef: string) {
+    super('service_unavailable', `No ledger account is linked to accountRef ${accountRef} yet.`);
+  }
+}
+
+type PartnerMovement = Exclude<Movement, { type: 'transfer' }>;
 
 // The dash keeps the partner's own ids apart from our references.
-const referenceOf = (movement: Unasked) =>
+const referenceOf = (movement: PartnerMovement) =>
   `${movement.type === 'inflow' ? 'in' : 'ch'}-${movement.id}`;
 
-async function describe(ctx: Context, movement: Unasked, accountId: string): Promise<Draft> {
+async function describe(
+  ctx: Context,
+  movement: PartnerMovement,
+  accountId: string,
+): Promise<Draft> {
   const wallet = await readWalletOfAccount(ctx, accountId);
   const { userId, displayName = 'Zagaye', legalName = 'Zagaye' } = wallet ?? {};
   const common = {
@@ -85,13 +97,17 @@ async function describe(ctx: Context, movement: Unasked, accountId: string): Pro
   return { ...common, ...from, ...to, feeKobo: 0, description: movement.description };
 }
 
-/** Books, once, money that moved without our asking. */
-async function bookUnasked(ctx: Context, movement: Unasked, status: 'succeeded' | 'reversed') {
+/** Books a partner-initiated movement exactly once. */
+async function bookPartnerMovement(
+  ctx: Context,
+  movement: PartnerMovement,
+  status: 'succeeded' | 'reversed',
+) {
   const providerRef = referenceOf(movement);
   if ((await ctx.db.$count(legs, eq(legs.reference, providerRef))) > 0) return;
 
   const accountId = await findAccountId(ctx, movement.accountRef);
-  if (!accountId) throw new Error(`${providerRef} moved money on an account that we do not know`);
+  if (!accountId) throw new UnlinkedAccountError(movement.accountRef);
 
   const purpose = movement.type === 'inflow' ? funding : charge;
   const draft = await describe(ctx, movement, accountId);
@@ -114,6 +130,6 @@ export async function bookMovement(ctx: Context, purposeNamed: PurposeNamed, mov
   }
   const status = movement.type === 'inflow' ? movement.status : 'succeeded';
   if (status === 'pending') return;
-  await bookUnasked(ctx, movement, status);
+  await bookPartnerMovement(ctx, movement, status);
   if (status === 'reversed') await settleLeg(ctx, purposeNamed, referenceOf(movement), status);
 }

@@ -4,7 +4,7 @@ import { eq, inArray, lte } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Sweep } from '../platform/sweeps';
 import type { StatementLine } from '../ports/partner';
-import { bookMovement } from './movements';
+import { bookMovement, UnlinkedAccountError } from './movements';
 import type { PurposeNamed } from './settle';
 import { legs, statementMark, unbookedLines } from './tables';
 
@@ -23,15 +23,16 @@ async function withoutSettledTransfers(ctx: Context, lines: StatementLine[]) {
   );
 }
 
-/** A line that can't be booked is set aside, so that it holds up nobody else's money. */
-async function bookOrSetAside(ctx: Context, purposeNamed: PurposeNamed, line: StatementLine) {
+/** Returns false if `line` failed and was stored for a retry, so that it blocks no later line. */
+async function bookOrDeferLine(ctx: Context, purposeNamed: PurposeNamed, line: StatementLine) {
   try {
-    if (line.type === 'unreadable') throw new Error('The line is not in a form that we know');
+    if (line.type === 'unreadable') throw new Error('The statement line matches no known schema');
     await bookMovement(ctx, purposeNamed, line);
     return true;
   } catch (err) {
     const digest = createHash('sha256').update(JSON.stringify(line)).digest('base64url');
-    ctx.log.error({ err, digest }, 'could not book a line of the statement');
+    const level = err instanceof UnlinkedAccountError ? 'warn' : 'error';
+    ctx.log[level]({ err, digest }, 'could not book a line of the statement');
     const retryAt = after(ctx.clock.now(), MINUTE_MS);
     await ctx.db
       .insert(unbookedLines)
@@ -53,7 +54,7 @@ export const bookStatement = (purposeNamed: PurposeNamed): Sweep => ({
 
     const { lines, cursor } = page;
     for (const line of await withoutSettledTransfers(ctx, lines))
-      await bookOrSetAside(ctx, purposeNamed, line);
+      await bookOrDeferLine(ctx, purposeNamed, line);
     await ctx.db
       .insert(statementMark)
       .values({ cursor })
@@ -73,7 +74,7 @@ export const retryUnbookedLines = (purposeNamed: PurposeNamed): Sweep => ({
       .limit(RETRY_BATCH);
     let booked = 0;
     for (const { digest, line } of due) {
-      if (!(await bookOrSetAside(ctx, purposeNamed, line))) continue;
+      if (!(await bookOrDeferLine(ctx, purposeNamed, line))) continue;
       await ctx.db.delete(unbookedLines).where(eq(unbookedLines.digest, digest));
       booked++;
     }

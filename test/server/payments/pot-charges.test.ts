@@ -1,18 +1,11 @@
 import { naira, routes } from '@zagaye/contract';
 import { beforeAll, expect, it } from 'vitest';
 import { AMOUNT, balances, OPENING, pay, useCircles } from '../circles/setup';
+import { advanceMinutes, postBankMovement } from './bank-movements';
 
 const { world, people, run } = useCircles();
 
-async function postTo(path, accountName, amountKobo) {
-  const { rows } = await world.ctx.pool.query(
-    'select max(number) as "accountNumber" from practice_bank.accounts where name like $1',
-    [accountName],
-  );
-  await world.console('POST', path, { ...rows[0], amountKobo });
-}
-
-beforeAll(() => postTo('/bank/inflow', '% service fees', naira(1_000)));
+beforeAll(() => postBankMovement(world, '/bank/inflow', '% service fees', naira(1_000)));
 
 /** The first of two members has paid, and the refill meets this fault. */
 async function chargedPot(fault) {
@@ -20,13 +13,9 @@ async function chargedPot(fault) {
   const circle = await run(members);
   await pay(members[0], circle, 1);
   await world.faults(fault);
-  await postTo('/bank/charge', '% pot', naira(50));
+  await postBankMovement(world, '/bank/charge', '% pot', naira(50));
   await world.settle();
   return { members, circle };
-}
-
-async function letMinutesPass() {
-  for (let minute = 0; minute < 3; minute++) await world.advance(61);
 }
 
 const FAULTS = ['none', 'pending', 'decline', 'reverse'];
@@ -35,7 +24,7 @@ it.each(FAULTS)('a charge on a pot costs its collector nothing (refill: %s)', as
   const { members, circle } = await chargedPot(fault);
 
   await pay(members[1], circle, 1);
-  await letMinutesPass();
+  await advanceMinutes(world, 3);
 
   expect(await balances(members)).toEqual([OPENING + AMOUNT, OPENING - AMOUNT]);
 });
@@ -44,7 +33,7 @@ it.each(FAULTS)('a charge on a pot strands no refund (refill: %s)', async (fault
   const { members, circle } = await chargedPot(fault);
 
   await members[0].call(routes.cancelCircle, { id: circle.id });
-  await letMinutesPass();
+  await advanceMinutes(world, 3);
 
   expect(await balances(members)).toEqual([OPENING, OPENING]);
 });
