@@ -13,6 +13,12 @@ export function createMonitor() {
   const cutServers = new Set<string>();
   const unstructuredOutput = new Map<string, string>();
 
+  function recordViolation(violation: string) {
+    // Printed at once, so that a long run need not finish before its failure can be read.
+    if (violations.length === 0) console.log(`First server violation: ${violation}`);
+    violations.push(violation);
+  }
+
   return {
     violations,
     warnings,
@@ -22,7 +28,7 @@ export function createMonitor() {
     /** On a server whose connections were cut, `onLine` classifies the 500 by its logged cause. */
     onServerError(serverName: string, requestName: string) {
       if (!cutServers.has(serverName))
-        violations.push(`${serverName}: ${requestName} returned 500`);
+        recordViolation(`${serverName}: ${requestName} returned 500`);
     },
 
     onLine(processName: string, line: string) {
@@ -36,13 +42,13 @@ export function createMonitor() {
       if (level < ERROR_LEVEL || message === DAILY_AUDIT_MESSAGE) {
         incrementCount(warnings, message.replace(/\d+/g, 'N'));
       } else if (!(cutServers.has(processName) && CONNECTION_ERROR.test(line))) {
-        violations.push(`${processName} logged an error: ${line}`);
+        recordViolation(`${processName} logged an error: ${line}`);
       }
     },
 
     onUnexpectedExit(serverName: string, exitReason: string) {
       const output = unstructuredOutput.get(serverName) ?? '';
-      violations.push(`${serverName} exited unexpectedly (${exitReason})${output}`);
+      recordViolation(`${serverName} exited unexpectedly (${exitReason})${output}`);
     },
   };
 }

@@ -30,7 +30,9 @@ async function runWorkload(context: StormContext, { operationCount, killCount }:
     while (!isComplete()) {
       await runScenario(context, scenarioCount++);
       if (journal.operationCount < nextProgressCount) continue;
-      console.log(`${nextProgressCount} operations, ${monitor.violations.length} server errors`);
+      console.log(
+        `${nextProgressCount} operations, ${monitor.violations.length} server violations`,
+      );
       nextProgressCount += PROGRESS_INTERVAL;
     }
   }

@@ -25,7 +25,7 @@ export async function chargeWallet({ bank, users, random }: ScenarioContext) {
 export async function chargePot({ queryRows, bank, random }: ScenarioContext) {
   const pots = await queryRows<Account>(`
     select ref as "accountRef", number::text as "accountNumber" from practice_bank.accounts
-    where name like '% pot' order by number desc limit 5`);
+    where name like '% pot' and pending_until is null order by number desc limit 5`);
   if (pots.length > 0) await bank.createCharge(random.pickOne(pots), naira(50), PLATFORM_REF);
 }
 

@@ -35,7 +35,7 @@ export async function startCluster(options: ClusterOptions = {}) {
   const listRunningServers = () => servers.filter((server) => server.url);
 
   async function stop() {
-    await Promise.allSettled([...servers, standIns].map((child) => child.kill()));
+    await Promise.allSettled([...servers.map((server) => server.dispose()), standIns.kill()]);
     await database.drop();
   }
 

@@ -16,6 +16,7 @@ export function createClusterServer(name: string, settings: ServerSettings, list
   const databaseUrl = `${settings.databaseUrl}${separator}application_name=${name}`;
   let child: ReturnType<typeof forkChild<ServerMethods>> | undefined;
   let killed = false;
+  let disposed = false;
 
   const server = {
     name,
@@ -23,6 +24,7 @@ export function createClusterServer(name: string, settings: ServerSettings, list
     url: undefined as string | undefined,
     getPid: () => child!.pid,
     async start() {
+      if (disposed) throw new Error(`${name} can't start after its cluster has stopped`);
       killed = false;
       child = forkChild<ServerMethods>(path.join(__dirname, 'server-process.ts'), listeners.onLine);
       void child.exited.then((exitReason) => {
@@ -37,6 +39,11 @@ export function createClusterServer(name: string, settings: ServerSettings, list
       killed = true;
       server.url = undefined;
       await Promise.all([child?.kill(), listeners.onAddressChange()]);
+    },
+    /** Kills the process and makes any later `start` throw. */
+    dispose(): Promise<void> {
+      disposed = true;
+      return server.kill();
     },
     /** Terminates this server's PostgreSQL backends and returns their count. */
     cutConnections: () =>
