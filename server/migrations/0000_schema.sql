@@ -199,6 +199,12 @@ CREATE TABLE "postings" (
 	CONSTRAINT "no_negative_posting" CHECK ("postings"."amount_kobo" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "pot_openings" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"retry_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "uploads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid,
@@ -486,6 +492,7 @@ ALTER TABLE "contributions" ADD CONSTRAINT "contributions_user_id_users_id_fk" F
 ALTER TABLE "contributions" ADD CONSTRAINT "contributions_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "postings" ADD CONSTRAINT "postings_from_account_id_ledger_accounts_id_fk" FOREIGN KEY ("from_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "postings" ADD CONSTRAINT "postings_to_account_id_ledger_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pot_openings" ADD CONSTRAINT "pot_openings_account_id_ledger_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."ledger_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_counters" ADD CONSTRAINT "order_counters_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -537,6 +544,7 @@ CREATE INDEX "rounds_to_remind" ON "circle_rounds" USING btree ("remind_on") WHE
 CREATE INDEX "unpaid_cells" ON "contributions" USING btree ("user_id","circle_id","round") WHERE "contributions"."paid_at" is null;--> statement-breakpoint
 CREATE INDEX "postings_from_account_id_index" ON "postings" USING btree ("from_account_id");--> statement-breakpoint
 CREATE INDEX "postings_to_account_id_index" ON "postings" USING btree ("to_account_id");--> statement-breakpoint
+CREATE INDEX "pot_openings_retry_at_index" ON "pot_openings" USING btree ("retry_at");--> statement-breakpoint
 CREATE INDEX "uploads_by_owner" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_serial_index" ON "notices" USING btree ("user_id","serial");--> statement-breakpoint
 CREATE INDEX "unread_notices" ON "notices" USING btree ("user_id") WHERE not "notices"."read";--> statement-breakpoint
