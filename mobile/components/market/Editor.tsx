@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { Banner, Button, Header, Screen } from '@/components/ui';
+import { Banner, Button, Header, Screen, Text } from '@/components/ui';
 import type { useEditor } from '@/hooks/market';
 
 interface EditorProps extends PropsWithChildren {
@@ -14,6 +14,11 @@ export function Editor({ title, submitLabel, editor, children }: EditorProps) {
   const footer = (
     <>
       {editor.problem ? <Banner tone="late" message={editor.problem} /> : null}
+      {editor.uploading && (
+        <Text variant="footnote" tone="secondary" align="center">
+          To save, each photo must finish uploading or be removed.
+        </Text>
+      )}
       <Button {...editor.button(submitLabel)} disabled={editor.uploading} />
     </>
   );

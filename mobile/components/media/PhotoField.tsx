@@ -15,7 +15,7 @@ interface PhotoFieldProps {
   onChange: (urls: string[]) => void;
   /** How many photos there may be. */
   max: number;
-  /** True while a photo is uploading, when the form should not be saved. */
+  /** True while a photo is uploading or has failed to, when saving the form would lose it. */
   onBusyChange?: (busy: boolean) => void;
 }
 
@@ -23,7 +23,8 @@ export function PhotoField({ label, urls, onChange, max, onBusyChange }: PhotoFi
   const styles = useStyles(createStyles);
   const [choosing, setChoosing] = useState(false);
   const { pick, cameraDenied } = usePhotoPicker();
-  const { waiting, busy, add, retry, remove } = usePhotoUploads((url) => onChange([...urls, url]));
+  const { waiting, add, retry, remove } = usePhotoUploads((url) => onChange([...urls, url]));
+  const busy = waiting.length > 0;
   const room = max - urls.length - waiting.length;
   const addFrom = (source: PhotoSource) => () => void pick(source, room).then(add);
 
