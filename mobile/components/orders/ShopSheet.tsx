@@ -6,6 +6,7 @@ import {
 } from '@zagaye/contract';
 import { useState } from 'react';
 import { Sheet } from '@/components/shared';
+import { OfflineNotice } from '@/components/shell';
 import {
   Banner,
   Button,
@@ -17,6 +18,7 @@ import {
   Text,
   TextLink,
 } from '@/components/ui';
+import { useOnline } from '@/hooks';
 import { useBasket, usePlaceOrder } from '@/hooks/orders';
 import { useAppSelector } from '@/store/hooks';
 import { useGetShopQuery } from '@/store/market';
@@ -47,10 +49,11 @@ export function ShopSheet(props: ShopSheetProps) {
 function Checkout({ shopId, visible, onClose, firstItemId }: ShopSheetProps) {
   const { data: shop } = useGetShopQuery({ id: shopId }, { skip: !visible });
   const basket = useBasket(shopId, visible, firstItemId);
+  const online = useOnline();
   const lastAddress = useAppSelector(selectLastAddress);
   const [deliverTo, setDeliverTo] = useState<DeliveryAddress | null>(null);
   const [editingAddress, setEditingAddress] = useState(false);
-  const { place, busy, error, forgetError } = usePlaceOrder(() => {
+  const { place, busy, error, refusedItemId, forgetError } = usePlaceOrder(() => {
     basket.reset();
     onClose();
   });
@@ -61,7 +64,23 @@ function Checkout({ shopId, visible, onClose, firstItemId }: ShopSheetProps) {
     setEditingAddress(fulfilment === 'delivery' && !lastAddress);
   }
 
-  const failure = error ? <Banner tone="late" message={errorText(error)} /> : null;
+  // A hidden, deleted or sold-out item has no stepper in the catalogue to take it out of the basket.
+  const refusedLine = basket.lines.find(({ id }) => id === refusedItemId);
+  const removeAction = refusedLine && {
+    label: 'Remove it',
+    onPress() {
+      basket.setQty(refusedLine, 0);
+      forgetError();
+    },
+  };
+  const failure = error ? (
+    <Banner
+      tone="late"
+      title={refusedLine?.title}
+      message={errorText(error)}
+      action={removeAction}
+    />
+  ) : null;
   const checkout = (
     <>
       <SegmentedControl<Order['fulfilment']>
@@ -89,6 +108,7 @@ function Checkout({ shopId, visible, onClose, firstItemId }: ShopSheetProps) {
       <Button
         label={error && isOutcomeUnknown(error) ? 'Try again' : 'Place order'}
         busy={busy}
+        disabled={!online}
         onPress={() => place({ shopId, lines, deliverTo })}
       />
     </>
@@ -106,6 +126,7 @@ function Checkout({ shopId, visible, onClose, firstItemId }: ShopSheetProps) {
       subtitle={shop && describeCompletedOrders(shop.completedOrders)}
       footer={lines.length > 0 ? checkout : failure}
     >
+      <OfflineNotice />
       <Catalogue
         shopId={shopId}
         basket={basket}

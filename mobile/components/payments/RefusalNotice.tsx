@@ -32,6 +32,17 @@ export function RefusalNotice({ error, onLeave }: RefusalNoticeProps) {
   else if (code === 'limit_exceeded' && tier < 2) action = wayOut('Verify more', verify);
   else if (code === 'verification_required' && tier === 0) action = wayOut('Verify now', verify);
 
+  if (code === 'out_of_stock') {
+    return (
+      <Banner
+        tone="late"
+        title={message}
+        message="Nothing was paid. Ask the seller when there will be more, or cancel the order."
+        action={wayOut('Back to the order', navigation.goBack)}
+      />
+    );
+  }
+
   const when = until && (daysUntil(until, now) === 0 ? formatTime : formatDateTime)(until);
   return (
     <Banner

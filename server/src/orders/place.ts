@@ -135,10 +135,12 @@ const toLine = (
 
 async function freezeLines(ctx: Context, request: NewOrder, bySeller: boolean) {
   const shelf = await readShelf(ctx, request);
-  const lines = request.lines.map(({ itemId, qty, agreedKobo }) => {
+  const lines = request.lines.map(({ itemId, qty, agreedKobo }, index) => {
     const item = shelf.get(itemId);
     if (!item || item.deletedAt || (item.hidden && !bySeller)) {
-      throw new Refusal('not_found', 'One of these items is no longer for sale.');
+      throw new Refusal('not_found', 'This item is no longer for sale.', {
+        field: `lines.${index}.itemId`,
+      });
     }
     if (agreedKobo !== undefined && !bySeller) {
       throw new Refusal('forbidden', 'Only the seller can agree another price.');

@@ -49,10 +49,12 @@ export async function readShelf(ctx: Context, { shopId, lines }: Basket, lock = 
   return new Map(found.map((item) => [item.id, item]));
 }
 
-export function refuseIfShort(shelf: Map<string, { stock: number }>, lines: Wanted[]) {
+/** Throws `out_of_stock` for the first item whose total `qty` exceeds its stock, naming its line. */
+export function refuseIfShort(itemsById: Map<string, { stock: number }>, lines: Wanted[]) {
   for (const { itemId, qty } of byItem(lines)) {
-    const left = shelf.get(itemId)?.stock ?? 0;
-    if (qty > left) throw outOfStock(left);
+    const stock = itemsById.get(itemId)?.stock ?? 0;
+    if (qty <= stock) continue;
+    throw outOfStock(stock, `lines.${lines.findIndex((line) => line.itemId === itemId)}.qty`);
   }
 }
 

@@ -9,7 +9,8 @@ interface StockLine {
   qty: number;
 }
 
-export const outOfStock = (left: number) => new Refusal('out_of_stock', `Only ${left} left`);
+export const outOfStock = (stock: number, field?: string) =>
+  new Refusal('out_of_stock', `Only ${stock} left`, { field });
 
 const changedStock = sql`${items.stock} + ${sql.placeholder('change')}`;
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { routes } from '@zagaye/contract';
@@ -7,9 +8,9 @@ import { adire, anOrder, buyer, press, shop } from './samples';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
-async function openShop(phone = createPhone(buyer)) {
+async function openShop(phone = createPhone(buyer), items = [adire]) {
   phone.api.reply(routes.getShop, shop);
-  phone.api.reply(routes.listShopItems, onePage(adire));
+  phone.api.reply(routes.listShopItems, onePage(...items));
   const { navigation } = await renderPart(
     phone,
     <Navigator>
@@ -57,6 +58,31 @@ test('when stock ran low meanwhile, the buyer is told and the basket follows', a
   const [first, second] = phone.api.callsTo(routes.placeOrder);
   expect(second.lines).toEqual([{ itemId: adire.id, qty: 1 }]);
   expect(second.clientId).not.toBe(first.clientId);
+});
+
+test('an item deleted while in the basket is named, and the rest can be ordered without it', async () => {
+  const headTie = { ...adire, id: randomUUID(), title: 'Head tie' };
+  const { phone } = await openShop(createPhone(buyer), [adire, headTie]);
+  await press('Add Head tie');
+  phone.api.refuse(routes.placeOrder, {
+    code: 'not_found',
+    message: 'This item is no longer for sale.',
+    field: 'lines.1.itemId',
+  });
+  phone.api.reply(routes.listShopItems, onePage(adire));
+  await press('Place order');
+  expect(screen.getByText('Head tie')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Remove it'));
+  await press('Place order');
+  expect(phone.api.callsTo(routes.placeOrder)[1].lines).toEqual([{ itemId: adire.id, qty: 1 }]);
+});
+
+test('an order cannot be placed offline', async () => {
+  const { phone } = await openShop();
+  await phone.setOnline(false);
+  expect(screen.getByText(/You are offline/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Place order' })).toBeDisabled();
 });
 
 test('the last address is remembered after a restart', async () => {

@@ -1,5 +1,6 @@
 import { naira, routes } from '@zagaye/contract';
 import { expect, test } from 'vitest';
+import { addItem } from '../shops/fixtures';
 import { useAuditedWorld } from './audited-world';
 import { openStall, paying, YABA } from './stall';
 
@@ -93,6 +94,18 @@ test("nobody orders from her own shop, a hidden item, or another shop's item", a
   );
   await seller.call(routes.updateItem, { id: item.id, hidden: true });
   await expect(stall.order()).rejects.toThrow('no longer for sale');
+});
+
+test.each([
+  [{ hidden: true }, 'lines.1.itemId'],
+  [{ stock: 0 }, 'lines.1.qty'],
+])('the refusal of an item with %j names its line', async (changes, field) => {
+  const { seller, buyer, item, request } = await openStall(world);
+  const unavailable = await addItem(seller, changes);
+  const lines = [item, unavailable].map(({ id }) => ({ itemId: id, qty: 1 }));
+  expect(await buyer.attempt(routes.placeOrder, request({ lines }))).toMatchObject({
+    error: { field },
+  });
 });
 
 test('bad input is refused with its cause', async () => {
