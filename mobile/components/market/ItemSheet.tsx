@@ -1,35 +1,39 @@
 import { formatNaira, type Item } from '@zagaye/contract';
+import type { ReactNode } from 'react';
 import { Sheet } from '@/components/shared';
-import { Button, Stack, Text } from '@/components/ui';
-import { stockLabel } from '@/utils/market';
+import { Row, Stack, Text } from '@/components/ui';
 import { PhotoStrip } from './PhotoStrip';
+import { StockLabel } from './StockLabel';
 
 interface ItemSheetProps {
   item: Item;
+  /** The control that orders the item, rendered beside its price. */
+  action: ReactNode;
   onClose: () => void;
-  /** Left out for the seller herself. */
-  onOrder?: () => void;
 }
 
-export function ItemSheet({ item, onClose, onOrder }: ItemSheetProps) {
+export function ItemSheet({ item, action, onClose }: ItemSheetProps) {
   return (
     <Sheet
       visible
-      title={item.title}
+      title="About this item"
       onClose={onClose}
       footer={
-        onOrder &&
-        item.stock > 0 && <Button label="Order this" icon="bag-handle-outline" onPress={onOrder} />
+        <Row>
+          <Stack fill>
+            <Text variant="title">{formatNaira(item.priceKobo)}</Text>
+            <StockLabel item={item} />
+          </Stack>
+          {action}
+        </Row>
       }
     >
       <PhotoStrip urls={item.photos} />
-      <Stack>
-        <Text variant="largeTitle">{formatNaira(item.priceKobo)}</Text>
-        <Text variant="subhead" tone={item.stock > 0 ? 'secondary' : 'late'}>
-          {stockLabel(item.stock)}
-        </Text>
+      {/* Not the sheet's title, which is truncated: the buyer must be able to read all of it. */}
+      <Stack gap="xs">
+        <Text variant="headline">{item.title}</Text>
+        {item.description ? <Text tone="secondary">{item.description}</Text> : null}
       </Stack>
-      {item.description ? <Text>{item.description}</Text> : null}
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { formatNaira, type Item, type Shop } from '@zagaye/contract';
 import { useState } from 'react';
 import { Photo } from '@/components/media';
-import { OfflineNotice, PagedList } from '@/components/shell';
+import { PagedList } from '@/components/shell';
 import { EmptyState, IconButton, ListRow, QueryState } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { useGetMyShopQuery, useListShopItemsInfiniteQuery } from '@/store/market';
@@ -14,26 +14,23 @@ export function MyShopPane() {
   const navigation = useAppNavigation();
   const myShop = useGetMyShopQuery();
   return (
-    <>
-      <OfflineNotice query={myShop} />
-      <QueryState query={myShop}>
-        {(shop) =>
-          shop ? (
-            <MyItems shop={shop} />
-          ) : (
-            <EmptyState
-              icon="storefront-outline"
-              title="Sell on Zagaye"
-              message="List what you sell, take orders in your chats, and get paid straight into your wallet."
-              action={{
-                label: 'Open a shop',
-                onPress: () => navigation.navigate('ShopEditor', {}),
-              }}
-            />
-          )
-        }
-      </QueryState>
-    </>
+    <QueryState query={myShop}>
+      {(shop) =>
+        shop ? (
+          <MyItems shop={shop} />
+        ) : (
+          <EmptyState
+            icon="storefront-outline"
+            title="Sell on Zagaye"
+            message="List what you sell, take orders in your chats, and get paid straight into your wallet."
+            action={{
+              label: 'Open a shop',
+              onPress: () => navigation.navigate('ShopEditor', {}),
+            }}
+          />
+        )
+      }
+    </QueryState>
   );
 }
 

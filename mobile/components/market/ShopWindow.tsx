@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ShopSheet } from '@/components/orders';
 import { PagedList } from '@/components/shell';
-import { EmptyState, Text, Touchable } from '@/components/ui';
+import { Button, EmptyState, Touchable } from '@/components/ui';
 import { useMe } from '@/hooks';
 import { useListShopItemsInfiniteQuery } from '@/store/market';
 import { useStyles, type Theme } from '@/theme';
-import { stockLabel } from '@/utils/market';
 import { ItemSheet } from './ItemSheet';
 import { ItemTile } from './ItemTile';
 import { ShopFront } from './ShopFront';
+import { StockLabel } from './StockLabel';
 
 /** A shop's items as a grid. Each opens its details, and from there an order. */
 export function ShopWindow({ shop }: { shop: Shop }) {
@@ -32,9 +32,7 @@ export function ShopWindow({ shop }: { shop: Shop }) {
             style={[styles.cell, index % 2 === 0 ? styles.left : styles.right]}
           >
             <ItemTile item={item} />
-            <Text variant="footnote" tone={item.stock > 0 ? 'secondary' : 'late'}>
-              {item.hidden ? 'Hidden from buyers' : stockLabel(item.stock)}
-            </Text>
+            <StockLabel item={item} />
           </Touchable>
         )}
         empty={
@@ -49,7 +47,16 @@ export function ShopWindow({ shop }: { shop: Shop }) {
         <ItemSheet
           item={opened.item}
           onClose={close}
-          onOrder={isMine ? undefined : () => setOpened({ ...opened, sheet: 'order' })}
+          action={
+            !isMine &&
+            opened.item.stock > 0 && (
+              <Button
+                small
+                label="Order this"
+                onPress={() => setOpened({ ...opened, sheet: 'order' })}
+              />
+            )
+          }
         />
       )}
       <ShopSheet

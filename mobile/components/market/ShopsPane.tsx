@@ -1,4 +1,4 @@
-import { OfflineNotice, PagedList } from '@/components/shell';
+import { PagedList } from '@/components/shell';
 import { EmptyState, SearchField } from '@/components/ui';
 import { useSearch } from '@/hooks/forms';
 import { useListShopsInfiniteQuery } from '@/store/market';
@@ -15,7 +15,6 @@ export function ShopsPane({ onOpenShop }: ShopsPaneProps) {
   const shops = useListShopsInfiniteQuery({ search });
   return (
     <>
-      <OfflineNotice query={shops} />
       <Gutter>
         <SearchField label="Search shops and items" {...field} />
       </Gutter>

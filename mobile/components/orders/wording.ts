@@ -77,13 +77,3 @@ export const countItems = (lines: { qty: number }[]) =>
     lines.reduce((sum, { qty }) => sum + qty, 0),
     'item',
   );
-
-/** An amount as it stands in a field that draws its own ₦. */
-export const amountText = (kobo: number) => formatNaira(kobo).replace('₦', '');
-
-export const isLowStock = (stock: number) => stock <= 5;
-
-export function describeStock(stock: number) {
-  if (stock === 0) return undefined;
-  return isLowStock(stock) ? `Only ${stock} left` : `${stock.toLocaleString('en')} in stock`;
-}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Gutter, MyShopPane, ShopsPane } from '@/components/market';
 import { BuyingPane, SellingPane } from '@/components/orders';
-import { TabHeader } from '@/components/shell';
+import { OfflineNotice, TabHeader } from '@/components/shell';
 import { IconButton, Screen, SearchField, SegmentedControl } from '@/components/ui';
 import { useDebounced } from '@/hooks/useDebounced';
 import type { TabProps } from '@/navigation/types';
@@ -35,6 +35,7 @@ export function MarketScreen({ route, navigation }: TabProps<'Market'>) {
 
   return (
     <Screen header={<TabHeader title="Market" actions={listsOrders && searchToggle} />}>
+      <OfflineNotice />
       <Gutter>
         <SegmentedControl
           label="Market sections"

@@ -1,11 +1,11 @@
 import type { Item } from '@zagaye/contract';
-import { Button, Pill, QuantityStepper } from '@/components/ui';
+import { Button, QuantityStepper } from '@/components/ui';
 import type { Basket } from '@/hooks/orders';
 
 /** Puts an item in the basket, and then changes how many. */
 export function AddControl({ item, basket }: { item: Item; basket: Basket }) {
   const qty = basket.qtyOf(item);
-  if (item.stock === 0) return <Pill label="Sold out" />;
+  if (item.stock === 0) return null;
   return qty > 0 ? (
     <QuantityStepper
       label={item.title}

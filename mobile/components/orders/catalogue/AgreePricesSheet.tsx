@@ -12,8 +12,8 @@ import { z } from 'zod';
 import { Card, DetailRow, FormAmountField } from '@/components/ui';
 import { useServerForm } from '@/hooks/profile/useServerForm';
 import type { Basket } from '@/hooks/orders';
+import { typedAmount } from '@/utils/market';
 import { FormSheet } from '../sheets/FormSheet';
-import { amountText } from '../wording';
 
 const PricesByItem = z.record(z.string(), typedNaira.pipe(agreedPrice));
 
@@ -26,7 +26,7 @@ interface AgreePricesSheetProps {
 export function AgreePricesSheet({ lines, onSend, ...sheet }: AgreePricesSheetProps) {
   const form = useServerForm(
     PricesByItem,
-    Object.fromEntries(lines.map((line) => [line.id, amountText(line.priceKobo)])),
+    Object.fromEntries(lines.map((line) => [line.id, typedAmount(line.priceKobo)])),
     (prices) => onSend(lines.map(({ id, qty }) => ({ itemId: id, qty, agreedKobo: prices[id] }))),
   );
   const typed = useWatch({ control: form.control });

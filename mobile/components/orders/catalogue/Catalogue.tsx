@@ -1,6 +1,8 @@
 import { formatNaira, type Item } from '@zagaye/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ItemSheet } from '@/components/market/ItemSheet';
+import { StockLabel } from '@/components/market/StockLabel';
 import { Photo } from '@/components/media';
 import { PagedList } from '@/components/shell';
 import { EmptyState, Row, SearchField, Stack, Text, Touchable } from '@/components/ui';
@@ -9,9 +11,7 @@ import type { Basket } from '@/hooks/orders';
 import { useListShopItemsInfiniteQuery } from '@/store/market';
 import { itemsOf } from '@/store/pages';
 import { useStyles, type Theme } from '@/theme';
-import { describeStock, isLowStock } from '../wording';
 import { AddControl } from './AddControl';
-import { ItemSheet } from './ItemSheet';
 
 const SEARCHABLE_FROM = 10;
 
@@ -35,7 +35,7 @@ export function Catalogue({ shopId, basket, firstItemId, emptyMessage }: Catalog
   const renderItem = ({ item }: { item: Item }) => (
     <Row style={styles.row}>
       <Touchable style={styles.item} onPress={() => setOpened(item)}>
-        <Photo url={item.photos[0] ?? null} size="md" />
+        <Photo url={item.photos[0] ?? null} size="md" icon="pricetag-outline" />
         <Stack fill>
           <Text variant="subhead" numberOfLines={2}>
             {item.title}
@@ -43,9 +43,7 @@ export function Catalogue({ shopId, basket, firstItemId, emptyMessage }: Catalog
           <Text variant="subhead" weight="semibold">
             {formatNaira(item.priceKobo)}
           </Text>
-          <Text variant="caption" tone={isLowStock(item.stock) ? 'due' : 'secondary'}>
-            {[describeStock(item.stock), item.hidden && 'Hidden'].filter(Boolean).join(' · ')}
-          </Text>
+          <StockLabel item={item} />
         </Stack>
       </Touchable>
       <AddControl item={item} basket={basket} />
@@ -72,7 +70,13 @@ export function Catalogue({ shopId, basket, firstItemId, emptyMessage }: Catalog
           )
         }
       />
-      {opened && <ItemSheet item={opened} basket={basket} onClose={() => setOpened(undefined)} />}
+      {opened && (
+        <ItemSheet
+          item={opened}
+          action={<AddControl item={opened} basket={basket} />}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -10,8 +10,8 @@ import { z } from 'zod';
 import { DetailRow, FormAmountField } from '@/components/ui';
 import { useServerForm } from '@/hooks/profile/useServerForm';
 import { usePriceDeliveryMutation } from '@/store/orders/api';
+import { typedAmount } from '@/utils/market';
 import { DeliveryDetails } from '../detail/DeliveryDetails';
-import { amountText } from '../wording';
 import { FormSheet, type OrderSheetProps } from './FormSheet';
 import { ShortcutButton } from './ShortcutButton';
 
@@ -23,7 +23,7 @@ export function DeliveryChargeSheet({ order, onClose }: OrderSheetProps) {
     priceDelivery({ id: order.id, deliveryKobo }).unwrap().then(onClose);
   const form = useServerForm(
     ChargeForm,
-    { charge: order.deliveryKobo ? amountText(order.deliveryKobo) : '' },
+    { charge: order.deliveryKobo ? typedAmount(order.deliveryKobo) : '' },
     ({ charge }) => save(charge),
   );
   const typedKobo = parseNaira(useWatch({ control: form.control, name: 'charge' })).kobo ?? 0;
