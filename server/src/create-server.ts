@@ -10,6 +10,7 @@ import { auditAreas, dailyAudit } from './platform/audit';
 import type { Context } from './platform/context';
 import { createPool, databaseOn, migrateDatabase } from './platform/database';
 import { serveHttp } from './platform/http';
+import { trackInFlightWork } from './platform/in-flight';
 import { createSocketServer, serveSockets } from './platform/realtime';
 import { createSweeper, createSweepQueue, migrateSweepQueue } from './platform/sweeps';
 import type { Ports } from './ports';
@@ -27,6 +28,8 @@ export interface ServerOptions extends Ports {
 
 // The job queue and the event relay each keep one connection listening.
 const BACKGROUND_CONNECTIONS = 4;
+// Above the usual 60 s idle timeout of a proxy, which must close first to avoid spurious 502s.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 /** Migrates the database and assembles the server. Nothing is served or swept until `listen`. */
 export async function createServer({
@@ -42,7 +45,8 @@ export async function createServer({
   await migrateDatabase(pool, migrationsFolder, () => migrateSweepQueue(backgroundPool, log));
 
   const app = express().set('trust proxy', trustedProxies).set('etag', false);
-  const http = createHttpServer(app);
+  const http = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const inFlight = trackInFlightWork(http);
   const db = databaseOn(pool);
   const runningEffects = new Set<Promise<unknown>>();
   const ctx: Context = {
@@ -52,6 +56,7 @@ export async function createServer({
     io: createSocketServer(http, backgroundPool, log),
     limiter: createLimiter(pool),
     queueSweep: createSweepQueue(db, clock),
+    trackTask: inFlight.trackTask,
     afterCommit(effect) {
       const running = (async () => effect())()
         .catch((err) => log.warn({ err }, 'a step after a commit failed'))
@@ -87,9 +92,10 @@ export async function createServer({
       return (http.address() as AddressInfo).port;
     },
 
-    /** Takes no new work, and finishes what is in flight. */
+    /** Stops listening, disconnects sockets, and waits for requests, messages and jobs in flight. */
     async close() {
-      await Promise.all([ctx.io.close(), Promise.resolve(stopSweeping?.())]);
+      http.close();
+      await Promise.all([ctx.io.close(), inFlight.drain(), Promise.resolve(stopSweeping?.())]);
       await Promise.all(runningEffects);
       await Promise.all([pool.end(), backgroundPool.end()]);
     },

@@ -31,6 +31,8 @@ export interface Context extends Ports {
   secret: string;
   /** Runs once the transaction has committed, or at once outside one. A failure is logged. */
   afterCommit(effect: () => unknown): void;
+  /** Makes a shutdown wait for `task`, even if its client has disconnected. Returns `task`. */
+  trackTask<Result>(task: Promise<Result>): Promise<Result>;
   /** Queues a run of a sweep. Use `wake`, which waits for the commit. */
   queueSweep(name: string, at: Date): Promise<void>;
 }

@@ -48,10 +48,16 @@ const sendError: ErrorRequestHandler = (thrown, request, response, next) => {
 };
 
 export function serveHttp(app: Express, ctx: Context, areas: Area[], authenticate: Authenticate) {
+  /** Runs `handle` with a logger that adds the request id to every line. */
+  const runHandler = <Result>(
+    request: express.Request,
+    handle: (requestCtx: Context) => Promise<Result>,
+  ) => ctx.trackTask(handle({ ...ctx, log: request.log }));
+
   app.use(logRequests(ctx));
   // Callers prove themselves by bearer token, never by cookie, so any origin may call.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
-  app.use(cors({ maxAge: PREFLIGHT_CACHE_SECONDS, exposedHeaders: ['Date'] }));
+  app.use(cors({ maxAge: PREFLIGHT_CACHE_SECONDS, exposedHeaders: ['Date', 'X-Request-Id'] }));
   app.use(compression());
 
   app.post(
@@ -61,7 +67,9 @@ export function serveHttp(app: Express, ctx: Context, areas: Area[], authenticat
       const event =
         Buffer.isBuffer(request.body) && ctx.partner.readWebhook(request.body, request.headers);
       if (!event) throw new Refusal('unauthenticated', 'The signature does not match.');
-      for (const area of areas) await area.onPartnerEvent?.(ctx, event);
+      await runHandler(request, async (requestCtx) => {
+        for (const area of areas) await area.onPartnerEvent?.(requestCtx, event);
+      });
       response.json({});
     },
   );
@@ -73,7 +81,9 @@ export function serveHttp(app: Express, ctx: Context, areas: Area[], authenticat
       // Phones' clocks are often wrong, so the app counts deadlines from this.
       response.setHeader('Date', ctx.clock.now().toUTCString());
       response.setHeader('Cache-Control', 'no-store');
-      const reply = await answer(ctx, authenticate, request, response);
+      const reply = await runHandler(request, (requestCtx) =>
+        answer(requestCtx, authenticate, request, response),
+      );
       if (!route.produces) response.json(reply ?? {});
     });
   }

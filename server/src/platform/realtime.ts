@@ -9,6 +9,10 @@ import { admit } from './endpoint';
 import { toApiError } from './refusal';
 import { createRelay } from './relay';
 
+// Above the message limit, so that a handler can acknowledge an oversized message with an error.
+// A larger frame closes the connection with status 1009.
+const MAX_FRAME_BYTES = 10 * LIMITS.bodyBytes;
+
 export const userChannel = (userId: string) => `user:${userId}`;
 export const sessionChannel = (sessionId: string) => `session:${sessionId}`;
 
@@ -17,7 +21,7 @@ export function createSocketServer(http: HttpServer, pool: Pool, log: Logger): S
   const io: SocketServer = new Server(http, {
     transports: ['websocket'],
     serveClient: false,
-    maxHttpBufferSize: LIMITS.bodyBytes,
+    maxHttpBufferSize: MAX_FRAME_BYTES,
     // They may have missed a payment or their own removal. Each connects again and catches up.
     adapter: createRelay(pool, log, () => {
       for (const socket of io.sockets.sockets.values()) socket.conn.close();
