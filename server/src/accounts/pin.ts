@@ -11,7 +11,7 @@ import { endOtherSessions } from './sessions';
 import { users } from './tables';
 
 // The library's default algorithm is argon2id.
-const HASH_COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+export const HASH_COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
 // With only 10,000 PINs, a hash without a key would fall to anyone who had the database.
 const pinKey = (ctx: Context) => Buffer.from(keyedHash(ctx, 'pin', 'key'), 'base64url');
