@@ -1,8 +1,9 @@
 import { formatNaira } from '@zagaye/contract';
 import { Button, Card, Pill, Row, Spinner, Stack, Text, Touchable } from '@/components/ui';
-import { useAppNavigation, useMe, useOnline } from '@/hooks';
+import { useAppNavigation, useMe } from '@/hooks';
 import { usePayment } from '@/hooks/wallet/usePayment';
 import { PAYMENT_STATES, whereTheMoneyIs } from '@/utils/payments';
+import { RetryTransfer } from './RetryTransfer';
 
 interface PaymentCardProps {
   /** The card draws the server's own record of it, never a message's words. */
@@ -12,7 +13,6 @@ interface PaymentCardProps {
 export function PaymentCard({ paymentId }: PaymentCardProps) {
   const navigation = useAppNavigation();
   const me = useMe();
-  const online = useOnline();
   const { currentData: payment, isFetching, refetch } = usePayment(paymentId);
   if (!payment) {
     return (
@@ -26,7 +26,7 @@ export function PaymentCard({ paymentId }: PaymentCardProps) {
     );
   }
 
-  const { amountKobo, note, state, toUserId } = payment;
+  const { amountKobo, note, state } = payment;
   const sent = payment.fromUserId === me.id;
   const { label, tone } = PAYMENT_STATES[state];
   const party = sent ? `To ${payment.toLabel}` : `From ${payment.fromLabel}`;
@@ -56,19 +56,7 @@ export function PaymentCard({ paymentId }: PaymentCardProps) {
           ) : null}
         </Stack>
       </Touchable>
-      {sent && state === 'failed' && toUserId ? (
-        <Button
-          small
-          label={`Pay ${formatNaira(amountKobo)}`}
-          disabled={!online}
-          onPress={() =>
-            navigation.navigate('PaymentConfirm', {
-              request: { purpose: 'transfer', recipient: { userId: toUserId }, amountKobo },
-              note: note ?? undefined,
-            })
-          }
-        />
-      ) : null}
+      {sent && state === 'failed' && <RetryTransfer failedTransfer={payment} />}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { BankAccount, formatNaira, typedNaira } from '@zagaye/contract';
+import { BankAccount, formatNaira, typedNaira, type Wallet } from '@zagaye/contract';
 import { Controller, useForm } from 'react-hook-form';
 import { OfflineNotice } from '@/components/shell';
 import {
@@ -40,7 +40,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>) {
 
   return (
     <OpenWallet title={TITLE}>
-      {({ balanceKobo }) => (
+      {(wallet) => (
         <Screen
           scroll
           header={
@@ -86,14 +86,32 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>) {
             label="Amount"
             hint="Withdrawals are free."
           />
-          {balanceKobo > 0 && (
-            <TextLink
-              label={`Withdraw all ${formatNaira(balanceKobo)}`}
-              onPress={() => setValue('amount', formatNaira(balanceKobo).slice(1), CHECK)}
-            />
-          )}
+          <MaximumAmountLink
+            wallet={wallet}
+            onSelect={(amountKobo) => setValue('amount', formatNaira(amountKobo).slice(1), CHECK)}
+          />
         </Screen>
       )}
     </OpenWallet>
+  );
+}
+
+interface MaximumAmountLinkProps {
+  wallet: Wallet;
+  onSelect: (amountKobo: number) => void;
+}
+
+/** Offers the largest amount that the balance and both sending limits allow. */
+function MaximumAmountLink({ wallet: { balanceKobo, limits }, onSelect }: MaximumAmountLinkProps) {
+  const maximumKobo = Math.min(balanceKobo, limits.perPaymentKobo, limits.leftTodayKobo);
+  if (maximumKobo === 0) return null;
+  const amount = formatNaira(maximumKobo);
+  return (
+    <TextLink
+      label={
+        maximumKobo === balanceKobo ? `Withdraw all ${amount}` : `Withdraw my limit, ${amount}`
+      }
+      onPress={() => onSelect(maximumKobo)}
+    />
   );
 }
