@@ -88,7 +88,13 @@ const userIds = z
   .min(1, 'Choose at least one person')
   .max(LIMITS.groupMembers, GROUP_IS_FULL);
 
-export const NewGroup = z.object({ type: z.literal('group'), title: groupTitle, userIds });
+export const NewGroup = z.object({
+  type: z.literal('group'),
+  title: groupTitle,
+  userIds,
+  clientId: id.optional().describe('A repeated clientId returns the first group.'),
+});
+export type NewGroup = z.infer<typeof NewGroup>;
 
 export const ContactMatch = z
   .object({ phone: z.string().describe('As it was sent.'), person: Person })

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { NewGroup, type Person } from '@zagaye/contract';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { PeoplePicker, togglePerson } from '@/components/people';
@@ -18,11 +19,13 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
     defaultValues: { title: '' },
   });
   const [people, setPeople] = useState<Person[]>([]);
+  const [clientId] = useState(randomUUID);
   const [createConversation, { isLoading, error }] = useCreateConversationMutation();
 
   const create = handleSubmit(async ({ title }) => {
     const { data } = await createConversation({
       type: 'group',
+      clientId,
       title,
       userIds: people.map(({ id }) => id),
     });

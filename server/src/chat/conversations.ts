@@ -59,6 +59,7 @@ interface NewConversation {
   type: 'group' | 'room';
   title: string;
   createdBy: string;
+  clientId?: string;
   memberIds: string[];
   /** With either of these, that circle or room decides who is in it. */
   circleId?: string;

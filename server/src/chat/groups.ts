@@ -1,16 +1,22 @@
-import { type CheckedInput, GROUP_IS_FULL, LIMITS, type routes } from '@zagaye/contract';
+import {
+  type CheckedInput,
+  GROUP_IS_FULL,
+  LIMITS,
+  type NewGroup,
+  type routes,
+} from '@zagaye/contract';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { findPerson, isSignedUp, personColumns } from '../accounts/people';
 import { users } from '../accounts/tables';
 import type { Context, Tx } from '../platform/context';
-import { transaction } from '../platform/database';
+import { transaction, violatesUnique } from '../platform/database';
 import { olderThan, toPage } from '../platform/paging';
 import { notFound, Refusal } from '../platform/refusal';
 import { blockBetween } from './blocks';
 import { postLine } from './cards';
 import { announceChange, createConversation } from './conversations';
 import { addMembers, lockConversation, removeMembers, requireMember } from './membership';
-import { blocks, conversations, members } from './tables';
+import { blocks, conversations, GROUP_CLIENT_ID_INDEX, members } from './tables';
 
 /** Refuses unless each has an account, with no block between them and the one who adds them. */
 async function requireAddable(ctx: Context, adderId: string, userIds: string[]) {
@@ -31,13 +37,27 @@ function refuseIfOverfull(memberCount: number) {
   }
 }
 
-export async function createGroup(ctx: Context, userId: string, title: string, userIds: string[]) {
+/** Returns the group's id. A repeated `clientId` returns the id of the existing group. */
+export async function createGroup(
+  ctx: Context,
+  userId: string,
+  { title, userIds, clientId }: NewGroup,
+) {
   const memberIds = [...new Set([userId, ...userIds])];
   refuseIfOverfull(memberIds.length);
   await requireAddable(ctx, userId, memberIds);
-  return transaction(ctx, (tx) =>
-    createConversation(tx, { type: 'group', title, createdBy: userId, memberIds }),
-  );
+  try {
+    return await transaction(ctx, (tx) =>
+      createConversation(tx, { type: 'group', title, createdBy: userId, clientId, memberIds }),
+    );
+  } catch (error) {
+    if (!clientId || !violatesUnique(error, GROUP_CLIENT_ID_INDEX)) throw error;
+    const [existingGroup] = await ctx.db
+      .select({ id: conversations.id })
+      .from(conversations)
+      .where(and(eq(conversations.createdBy, userId), eq(conversations.clientId, clientId)));
+    return existingGroup!.id;
+  }
 }
 
 async function lockGroup(tx: Tx, userId: string, groupId: string) {

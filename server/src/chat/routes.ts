@@ -32,7 +32,7 @@ export const chatArea: Area = {
       const conversationId =
         input.type === 'direct'
           ? await openDirectChat(ctx, userId, input.userId)
-          : await createGroup(ctx, userId, input.title, input.userIds);
+          : await createGroup(ctx, userId, input);
       return readConversation(ctx, userId, conversationId);
     }),
 

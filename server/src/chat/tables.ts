@@ -14,6 +14,8 @@ import { users } from '../accounts/tables';
 import { uploads } from '../media/tables';
 import { primaryId, serialColumn, timeColumn } from '../platform/columns';
 
+export const GROUP_CLIENT_ID_INDEX = 'conversations_by_client_id';
+
 export const conversations = pgTable(
   'conversations',
   {
@@ -35,9 +37,14 @@ export const conversations = pgTable(
     createdBy: uuid()
       .notNull()
       .references(() => users.id),
+    /** The idempotency key of the request that created a group. */
+    clientId: uuid(),
     createdAt: timeColumn().notNull(),
   },
-  (table) => [uniqueIndex('conversations_pair').on(table.firstUserId, table.secondUserId)],
+  (table) => [
+    uniqueIndex('conversations_pair').on(table.firstUserId, table.secondUserId),
+    uniqueIndex(GROUP_CLIENT_ID_INDEX).on(table.createdBy, table.clientId),
+  ],
 );
 
 export const members = pgTable(

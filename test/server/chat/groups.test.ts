@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { routes } from '@zagaye/contract';
 import pg from 'pg';
 import { expect, test, vi } from 'vitest';
@@ -145,4 +146,17 @@ test('a message to a room of 5,000 takes the same two statements as one to a per
   expect(
     (await ada.attempt(routes.removeGroupMember, { id: room, userId: bola.id })).error?.code,
   ).toBe('wrong_state');
+});
+
+test('a repeated clientId creates one group', async () => {
+  const [admin, member] = [await world.signUp({ tier: 0 }), await world.signUp({ tier: 0 })];
+  const request = { type: 'group', title: 'Choir', userIds: [member.id], clientId: randomUUID() };
+
+  const [first, second] = await Promise.all([
+    admin.call(routes.createConversation, request),
+    admin.call(routes.createConversation, request),
+  ]);
+
+  expect(second.id).toBe(first.id);
+  expect((await member.call(routes.listConversations)).items).toHaveLength(1);
 });
