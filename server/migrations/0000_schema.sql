@@ -88,6 +88,7 @@ CREATE TABLE "conversations" (
 	"active_at" timestamp (3) with time zone NOT NULL,
 	"history_version" integer DEFAULT 0 NOT NULL,
 	"created_by" uuid NOT NULL,
+	"client_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -532,6 +533,7 @@ CREATE INDEX "live_auctions_of_shop" ON "auctions" USING btree ("shop_id","seria
 CREATE INDEX "auctions_highest_bidder_id_index" ON "auctions" USING btree ("highest_bidder_id");--> statement-breakpoint
 CREATE INDEX "bids_auction_id_serial_index" ON "bids" USING btree ("auction_id","serial");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_pair" ON "conversations" USING btree ("first_user_id","second_user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_by_client_id" ON "conversations" USING btree ("created_by","client_id");--> statement-breakpoint
 CREATE INDEX "conversation_members_by_conversation" ON "conversation_members" USING btree ("conversation_id","serial");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_one_per_client_id" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
