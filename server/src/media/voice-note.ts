@@ -1,5 +1,5 @@
 import { LIMITS, VOICE_NOTE_TOO_LONG } from '@zagaye/contract';
-import { type IFormat, parseBuffer } from 'music-metadata';
+import type { IFormat } from 'music-metadata';
 import { Refusal } from '../platform/refusal';
 
 // A recorder that is told to stop at the limit runs a moment over.
@@ -14,6 +14,8 @@ function contentTypeOf({ container = '', codec = '', hasVideo, trackInfo }: IFor
 
 /** Accepts AAC in M4A, from phones, and Opus in WebM, from browsers. Undefined for the rest. */
 export async function readVoiceNote(bytes: Buffer) {
+  // An ES module. A static import makes tsx convert it to CommonJS, where it recognises no format.
+  const { parseBuffer } = await import('music-metadata');
   const audio = await parseBuffer(bytes, undefined, { skipCovers: true }).catch(() => undefined);
   const contentType = audio && contentTypeOf(audio.format);
   if (!contentType) return undefined;
