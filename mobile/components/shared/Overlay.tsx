@@ -1,4 +1,5 @@
-import { useLayoutEffect, type PropsWithChildren } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useLayoutEffect, useState, type PropsWithChildren } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,16 +17,34 @@ interface OverlayProps extends PropsWithChildren {
 }
 
 /** The dimmed layer under sheets and dialogs, which keeps them in the column and off the keyboard. */
-export function Overlay({ label, placement, onClose, children }: OverlayProps) {
+export function Overlay(props: OverlayProps) {
+  const navigation = use(NavigationContext);
+  const [isBlurred, setIsBlurred] = useState(false);
+
+  // A link or notification can push a screen while this is open. iOS would leave the overlay above
+  // that screen, and Android would dismiss its window without telling React.
+  useEffect(() => navigation?.addListener('blur', () => setIsBlurred(true)), [navigation]);
+  useEffect(() => navigation?.addListener('focus', () => setIsBlurred(false)), [navigation]);
+
+  return isBlurred ? null : <OverlayWindow {...props} />;
+}
+
+function OverlayWindow({ label, placement, onClose, children }: OverlayProps) {
   const styles = useStyles(createStyles);
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { covered } = useLayer();
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
 
   const layer = (
-    <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.scrim}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The content has its own bottom inset, which the keyboard may cover.
+      keyboardVerticalOffset={-bottom}
+      onAccessibilityEscape={onClose}
+      style={styles.scrim}
+    >
       {/* Not a Pressable, which would take the focus ahead of the content. */}
       <View
         onStartShouldSetResponder={() => true}

@@ -85,11 +85,7 @@ export function Screen({
           </KeyboardStickyView>
         </>
       ) : (
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-bottomInset}
-          style={styles.fill}
-        >
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={[styles.fill, layout]}>{content}</View>
           {foot}
         </KeyboardAvoidingView>
