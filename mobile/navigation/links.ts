@@ -1,5 +1,6 @@
 import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
-import { createURL, getLinkingURL } from 'expo-linking';
+import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import type { StackParams } from './types';
 
 export const linkConfig: NonNullable<LinkingOptions<StackParams>['config']> = {
@@ -38,10 +39,26 @@ export function pathOf(state: Parameters<typeof getPathFromState>[0]): string {
   return routes.length > 0 ? getPathFromState({ routes } as typeof state, linkConfig) : '/';
 }
 
+/**
+ * Returns the most recent link, so that one received during sign-in opens after it. It is then
+ * cleared, or Android would open it again each time it recreates the activity.
+ */
+function consumeLink() {
+  const url = getLinkingURL();
+  clearInitialURL();
+  return url;
+}
+
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['zagaye://', createURL('/')],
   config: linkConfig,
-  // The latest link rather than the launch's, so that one tapped during sign-in opens after it.
-  getInitialURL: getLinkingURL,
+  getInitialURL: consumeLink,
+  subscribe(openUrl) {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      clearInitialURL();
+      openUrl(url);
+    });
+    return () => subscription.remove();
+  },
   getPathFromState: pathOf,
 };

@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { listenForBackButton } from '@/services/device';
 import { useStyles, type Theme } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -17,7 +18,7 @@ interface HeaderProps {
   avatar?: ReactNode;
   /** IconButtons or a Chip, at the far end. */
   actions?: ReactNode;
-  /** Replaces going back one screen. Null removes the Back button. */
+  /** Replaces going back one screen, also for Android's back button. Null hides the Back button. */
   onBack?: (() => void) | null;
   /** Makes the avatar and title one button, which opens the subject's details. */
   onTitlePress?: () => void;
@@ -37,6 +38,15 @@ export function Header({
 }: HeaderProps) {
   const styles = useStyles(createStyles);
   const navigation = use(NavigationContext);
+  useEffect(() => {
+    if (!onBack) return;
+    return listenForBackButton(() => {
+      if (!navigation?.isFocused()) return false;
+      onBack();
+      return true;
+    });
+  }, [navigation, onBack]);
+
   const hasBack = variant === 'pushed' && onBack !== null;
   const subject = (
     <>

@@ -8,3 +8,8 @@ export function listenForKeys(onKey: (key: string) => void): () => void {
   window.addEventListener('keydown', listener);
   return () => window.removeEventListener('keydown', listener);
 }
+
+/** A browser's back button changes the history, which the navigator handles. */
+export function listenForBackButton(_onPress: () => boolean): () => void {
+  return () => {};
+}

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking, Text } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
 import { CrashBoundary } from '@/navigation/CrashBoundary';
-import { createPhone, pass, renderApp, renderPart } from '../../support/app';
+import { createPhone, openUrl, renderApp, renderPart } from '../../support/app';
 import { aChat, endingWith, phoneWith } from '../chats/samples';
 
 test('a link to another chat does not carry over what was being typed', async () => {
@@ -13,9 +13,7 @@ test('a link to another chat does not carry over what was being typed', async ()
   await phone.receive('chat:ready');
   fireEvent.changeText(screen.getByLabelText('Message'), 'For Kemi only');
 
-  const [, openUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
-  await act(async () => openUrl({ url: `zagaye://chats/${second.id}` }));
-  await pass();
+  await openUrl(`zagaye://chats/${second.id}`);
 
   expect(screen.getByText('From Tunde')).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');

@@ -54,10 +54,20 @@ jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
 
+// The preset's mocks discard their listeners. These register them where system.ts can emit.
+const { AppState, DeviceEventEmitter, Linking } = require('react-native');
+for (const emitter of [AppState, Linking]) {
+  emitter.addEventListener.mockImplementation((name, listener) =>
+    DeviceEventEmitter.addListener(name, listener),
+  );
+}
+
 jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
 
 beforeEach(async () => {
   jest.clearAllTimers();
+  // Stores from earlier tests are still subscribed to AppState.
+  DeviceEventEmitter.removeAllListeners('change');
   mockKeychain.clear();
   await require('@react-native-async-storage/async-storage').clear();
 });
