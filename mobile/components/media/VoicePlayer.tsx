@@ -11,7 +11,7 @@ import {
 import { useToast } from '@/components/ui';
 import { useServices } from '@/context/services';
 import { toPlayable } from '@/services/media/playable';
-import { prepareAudioFor } from '@/services/media/voice';
+import { setAudioMode } from '@/services/media/voice';
 
 interface Playback {
   url: string;
@@ -66,33 +66,38 @@ function Sound({ url, paused, onProgress, onEnd }: SoundProps) {
   const status = useAudioPlayerStatus(player);
   const [loaded, setLoaded] = useState(false);
 
-  const fail = useEffectEvent(() => {
-    toast.error('We couldn’t play that voice note. Check your connection and try again.');
+  const reportFailure = useEffectEvent((hint = 'Check your connection and try again.') => {
+    toast.error(`We couldn’t play that voice note. ${hint}`);
     onEnd();
   });
-  const follow = useEffectEvent(({ error, didJustFinish, currentTime }: typeof status) => {
-    if (error) fail();
+  const handleStatus = useEffectEvent(({ error, didJustFinish, currentTime }: typeof status) => {
+    if (error) reportFailure();
     else if (didJustFinish) onEnd();
     else if (currentTime > 0) onProgress(currentTime);
   });
-  useEffect(() => follow(status), [status]);
+  useEffect(() => handleStatus(status), [status]);
 
   useEffect(() => {
     let mounted = true;
-    Promise.all([toPlayable(api.mediaSource(url)), prepareAudioFor('playing')])
+    Promise.all([toPlayable(api.mediaSource(url)), setAudioMode('playback')])
       .then(([source]) => {
         if (!mounted) return;
         player.replace(source);
         setLoaded(true);
       })
-      .catch(() => mounted && fail());
+      .catch(() => mounted && reportFailure());
     return () => void (mounted = false);
   }, [api, player, url]);
 
   useEffect(() => {
     if (!loaded) return;
-    if (paused) player.pause();
-    else player.play();
+    try {
+      if (paused) player.pause();
+      else player.play();
+    } catch {
+      // iOS throws if it cannot activate the audio session, as during a phone call.
+      reportFailure('Another app or a call is using the speaker.');
+    }
   }, [player, loaded, paused]);
 
   return null;

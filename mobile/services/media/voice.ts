@@ -1,4 +1,10 @@
-import { RecordingPresets, setAudioModeAsync, type RecordingOptions } from 'expo-audio';
+import {
+  getRecordingPermissionsAsync,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  type RecordingOptions,
+} from 'expo-audio';
 
 // Speech is clear at this rate, and a minute of it costs 240 KB.
 const BITS_PER_SECOND = 32_000;
@@ -12,6 +18,18 @@ export const VOICE_RECORDING: RecordingOptions = {
   web: { mimeType: 'audio/webm', bitsPerSecond: BITS_PER_SECOND },
 };
 
-/** An iPhone that may record plays through its earpiece, so that is allowed only while needed. */
-export const prepareAudioFor = (use: 'recording' | 'playing') =>
-  setAudioModeAsync({ allowsRecording: use === 'recording', playsInSilentMode: true });
+/** Configures the audio session. Other apps' audio pauses, so that it is not recorded. */
+export const setAudioMode = (mode: 'recording' | 'playback') =>
+  setAudioModeAsync({
+    allowsRecording: mode === 'recording',
+    playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
+  });
+
+/**
+ * Returns whether the permission is granted, and requests it only if it is not. On Android a
+ * redundant request can still pause the activity, which interrupts hold-to-record.
+ */
+export const ensureMicrophonePermission = async () =>
+  (await getRecordingPermissionsAsync()).granted ||
+  (await requestRecordingPermissionsAsync()).granted;
