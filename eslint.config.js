@@ -36,6 +36,34 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // Node and Chromium have these, so no test would fail on them. A phone's runtime does not.
+    files: [...APP_SOURCE, 'contract/**/*.ts'],
+    ignores: ['**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...[
+          'crypto',
+          'document',
+          'history',
+          'indexedDB',
+          'Intl',
+          'localStorage',
+          'location',
+          'navigator',
+          'window',
+        ].map((name) => ({ name, message: 'It is missing or incomplete on Hermes.' })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...['fromAsync', 'groupBy', 'throwIfAborted', 'toSorted'].map((property) => ({
+          property,
+          message: 'It is missing on Hermes.',
+        })),
+      ],
+    },
+  },
   { files: [...SERVER_SOURCE, 'test/**/*.ts'], extends: [typescript.configs.recommended] },
   {
     // A query that nobody awaits runs outside its transaction, or never.
