@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'ng.zagaye.app';
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
 
 // Expo reads this file before any bundler runs, so it cannot import the theme.
 const INDIGO = '#4340C8';
@@ -22,9 +24,10 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: INDIGO,
   icon: asset('icon'),
-  ios: { bundleIdentifier: APP_ID },
+  ios: { bundleIdentifier: APP_ID, buildNumber: String(BUILD_NUMBER) },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     // Cached chats and balances stay on the phone that signed in.
     allowBackup: false,
     adaptiveIcon: {
@@ -32,17 +35,22 @@ const config: ExpoConfig = {
       monochromeImage: asset('adaptive-icon'),
       backgroundColor: INDIGO,
     },
+    // Libraries declare these for features that the app does not use.
     // WRITE_EXTERNAL_STORAGE stays: the camera needs it on Android 9 and older.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'android.permission.WRITE_CONTACTS',
     ],
   },
   web: { output: 'single', favicon: asset('favicon'), lang: 'en-NG', themeColor: INDIGO },
   plugins: [
     '@react-native-community/datetimepicker',
-    'expo-localization',
+    // The UI is in English, and the circle grid's offsets assume a left-to-right layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: false }],
     [
       'expo-contacts',
