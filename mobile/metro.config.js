@@ -4,7 +4,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const ALLOWED_API_URL = /^(https:\/\/[^\s/?#]+|http:\/\/localhost(:\d+)?)(\/[^\s?#]*)?$/;
 
 module.exports = () => {
-  const { EXPO_PUBLIC_API_URL: apiUrl = '', EXPO_PUBLIC_SENTRY_DSN: sentryDsn } = process.env;
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
   if (!ALLOWED_API_URL.test(apiUrl)) {
     throw new Error(
       `EXPO_PUBLIC_API_URL must be the server's https:// URL, but it is "${apiUrl}".`,
@@ -13,6 +13,6 @@ module.exports = () => {
 
   const config = getDefaultConfig(__dirname);
   // Babel inlines both settings, but Metro's cache key omits them: a rebuild would keep old values.
-  config.cacheVersion = JSON.stringify([apiUrl, sentryDsn]);
+  config.cacheVersion = JSON.stringify([apiUrl, process.env.EXPO_PUBLIC_SENTRY_DSN]);
   return config;
 };
