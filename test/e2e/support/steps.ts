@@ -11,3 +11,6 @@ export const openTab = (page: Page, name: 'Chats' | 'Rooms' | 'Circles' | 'Marke
 /** Text on the top screen. The screens beneath it stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp, options?: { exact: boolean }) =>
   page.getByText(text, options).filter({ visible: true });
+
+export const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });

@@ -31,9 +31,11 @@ export function findHorizontalOverflow(page: Page) {
 
     function isInHorizontalScroller({ parentElement: parent }: Element): boolean {
       if (!parent) return false;
-      return (
-        /auto|scroll/.test(getComputedStyle(parent).overflowX) || isInHorizontalScroller(parent)
-      );
+      // A ScrollView that only code scrolls (scrollEnabled={false}) has `touch-action: none`.
+      const { overflowX, touchAction } = getComputedStyle(parent);
+      const isScroller =
+        /auto|scroll/.test(overflowX) || (overflowX === 'hidden' && touchAction === 'none');
+      return isScroller || isInHorizontalScroller(parent);
     }
 
     function crossesColumnEdge(element: Element) {

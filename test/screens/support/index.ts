@@ -2,6 +2,7 @@ export {
   enterPin,
   expect,
   failCalls,
+  getButton,
   goOffline,
   goOnline,
   openTab,
