@@ -23,7 +23,6 @@ export function createMonitor() {
     violations,
     warnings,
     allowConnectionErrors: (serverName: string) => void cutServers.add(serverName),
-    forbidConnectionErrors: (serverName: string) => void cutServers.delete(serverName),
 
     /** On a server whose connections were cut, `onLine` classifies the 500 by its logged cause. */
     onServerError(serverName: string, requestName: string) {

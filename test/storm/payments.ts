@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type Order, type Payment, type PaymentRequest, routes } from '@zagaye/contract';
 import type { ScenarioContext, User } from './context';
+import { incrementCount } from './counts';
 import type { OperationKind, PaymentAttempt } from './journal';
 
 type PaymentDetails = Pick<PaymentAttempt, 'purpose' | 'recipient' | 'amountKobo' | 'receiverId'>;
@@ -12,13 +13,19 @@ interface PaymentResponse {
 }
 
 const DUPLICATE_PROBABILITY = 0.12;
+const APP_RESTART_PROBABILITY = 0.05;
+
+async function findPayment(payer: User, idempotencyKey: string) {
+  const { items } = await payer.callOrThrow(routes.listPayments, { idempotencyKey });
+  return items[0];
+}
 
 /**
  * Journals a new idempotency key before sending, as the app does. Some payments are sent twice
  * concurrently under that key, once to each server.
  */
 async function sendWithNewKey(
-  { journal, random }: ScenarioContext,
+  { journal, random, getUser }: ScenarioContext,
   kind: OperationKind,
   details: PaymentDetails & { payerId: string },
   sendRequest: (idempotencyKey: string) => Promise<PaymentResponse>,
@@ -27,11 +34,27 @@ async function sendWithNewKey(
   const attempt: PaymentAttempt = { ...details, acknowledgements: [], hasUnansweredRequest: false };
   journal.payments.set(key, attempt);
 
-  async function sendAndRecord(recordedKind: OperationKind) {
+  /** Returns the payment's state or the error code. */
+  async function sendUnderKey() {
     const { reply, error, hasUnansweredRequest } = await sendRequest(key);
     attempt.hasUnansweredRequest ||= hasUnansweredRequest;
     if (reply) attempt.acknowledgements.push(reply);
-    journal.recordOutcome(recordedKind, reply?.state ?? error!.code);
+    return reply?.state ?? error!.code;
+  }
+
+  /** A restarted app looks the key up, and sends again only if the server has no such payment. */
+  async function resumeAfterAppRestart() {
+    incrementCount(journal.retries, 'app restart');
+    const payment = await findPayment(getUser(details.payerId), key);
+    if (!payment) return sendUnderKey();
+    attempt.acknowledgements.push(payment);
+    return payment.state;
+  }
+
+  const hasAppRestart = random.nextBoolean(APP_RESTART_PROBABILITY);
+  async function sendAndRecord(recordedKind: OperationKind) {
+    const outcome = await sendUnderKey();
+    journal.recordOutcome(recordedKind, hasAppRestart ? await resumeAfterAppRestart() : outcome);
   }
   await Promise.all([
     sendAndRecord(kind),
@@ -80,7 +103,7 @@ export function refundOrder(context: ScenarioContext, { id, sellerId, buyerId, t
     const { error, hasUnansweredRequest } = await seller.sendRequest(routes.cancelOrder, request);
     if (error) return { error, hasUnansweredRequest };
     // The route returns the order, so the refund is looked up by its key.
-    const [reply] = (await seller.callOrThrow(routes.listPayments, { idempotencyKey })).items;
+    const reply = await findPayment(seller, idempotencyKey);
     if (!reply)
       throw new Error(`No payment has key ${idempotencyKey}, acknowledged for order ${id}`);
     return { reply, hasUnansweredRequest };
