@@ -60,7 +60,15 @@ export const accountRoutes = {
     path: '/auth/verify',
     summary: 'Trade a code for a session',
     access: 'public',
-    input: z.object({ phone, code: oneTimeCode }),
+    input: z.object({
+      phone,
+      code: oneTimeCode,
+      clientId: id
+        .optional()
+        .describe(
+          'Random and secret. It lets this client, and no other, retry after a lost reply.',
+        ),
+    }),
     reply: z.object({
       token: z.string(),
       user: User.optional(),

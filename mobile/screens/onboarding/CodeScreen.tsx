@@ -1,4 +1,6 @@
 import { formatPhone } from '@zagaye/contract';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { CodeStep } from '@/components/profile/CodeStep';
 import { SentTo } from '@/components/profile/SentTo';
 import { Text } from '@/components/ui';
@@ -12,9 +14,11 @@ export function CodeScreen({ route }: OnboardingProps<'Code'>) {
   const dispatch = useAppDispatch();
   const [requestCode] = useRequestCodeMutation();
   const [verifyCode] = useVerifyCodeMutation();
+  // Lets a retry reuse the code if the first reply is lost.
+  const [clientId] = useState(randomUUID);
 
   async function signIn(code: string) {
-    await dispatch(beginSession(await verifyCode({ phone, code }).unwrap()));
+    await dispatch(beginSession(await verifyCode({ phone, code, clientId }).unwrap()));
   }
 
   return (

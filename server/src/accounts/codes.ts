@@ -16,6 +16,8 @@ export interface CodeScope {
   /** The number or e-mail address that it is counted against. */
   address: string;
   userId?: string;
+  /** If set, the redeemed code stays valid for this client alone, so that it can retry. */
+  clientId?: string;
 }
 
 interface Destination {
@@ -109,9 +111,9 @@ const wrongCode = (triesLeft: number) =>
   );
 
 /**
- * Uses the code up and does `work` in one transaction, so work that is refused leaves the code
- * usable. An SMS often arrives after its sender has asked for another, so every unexpired code
- * works; a wrong try counts against them all, and a right one ends them all.
+ * Consumes `code` and runs `work` in one transaction, so the code stays valid if `work` throws. An
+ * SMS often arrives after the user has requested another, so every unexpired code is accepted; a
+ * mismatch decrements `triesLeft` on all of them, and a match invalidates all of them.
  */
 export async function redeemCode<Result>(
   ctx: Context,
@@ -128,13 +130,22 @@ export async function redeemCode<Result>(
     );
     const candidates = await tx.db.select().from(codes).where(usable);
     const typedHash = hashCode(tx, scope, code);
-    const isRight = candidates.some(({ codeHash }) => codeHash === typedHash);
+    const clientBoundHash = scope.clientId && hashCode(tx, scope, `${code}:${scope.clientId}`);
+    const match = candidates.find(
+      ({ codeHash }) => codeHash === typedHash || codeHash === clientBoundHash,
+    );
 
     await tx.db
       .update(codes)
-      .set({ triesLeft: isRight ? 0 : sql`${codes.triesLeft} - 1` })
+      .set({ triesLeft: match ? 0 : sql`${codes.triesLeft} - 1` })
       .where(usable);
-    if (isRight) return work(tx);
+    if (match && clientBoundHash) {
+      await tx.db
+        .update(codes)
+        .set({ codeHash: clientBoundHash, triesLeft: match.triesLeft - 1 })
+        .where(eq(codes.id, match.id));
+    }
+    if (match) return work(tx);
     // Returned, not thrown, so that the try stays counted.
     return wrongCode(Math.max(0, ...candidates.map(({ triesLeft }) => triesLeft - 1)));
   });

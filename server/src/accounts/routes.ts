@@ -13,7 +13,7 @@ export const accountsArea: Area = {
     endpoint(routes.requestCode, (ctx, { input, request }) =>
       sendSignInCode(ctx, input.phone, request.ip),
     ),
-    endpoint(routes.verifyCode, (ctx, { input }) => signIn(ctx, input.phone, input.code)),
+    endpoint(routes.verifyCode, (ctx, { input }) => signIn(ctx, input)),
     endpoint(routes.unlock, (ctx, call) => unlockWithPin(ctx, call, call.input.pin)),
     endpoint(routes.signOut, (ctx, { sessionId }) => signOut(ctx, sessionId)),
     endpoint(routes.getMe, async (ctx, { userId }) =>

@@ -1,4 +1,4 @@
-import type { accountRoutes, Reply, User } from '@zagaye/contract';
+import type { accountRoutes, CheckedInput, Reply, User } from '@zagaye/contract';
 import { eq } from 'drizzle-orm';
 import { type Allowance, spendAllowance } from '../platform/allowance';
 import type { Caller, Context } from '../platform/context';
@@ -28,8 +28,11 @@ export async function sendSignInCode(ctx: Context, phone: string, networkAddress
   );
 }
 
-export function signIn(ctx: Context, phone: string, code: string) {
-  const scope = { purpose: 'sign_in', address: phone } as const;
+export function signIn(
+  ctx: Context,
+  { phone, code, clientId }: CheckedInput<typeof accountRoutes.verifyCode>,
+) {
+  const scope = { purpose: 'sign_in', address: phone, clientId } as const;
   return redeemCode<Reply<typeof accountRoutes.verifyCode>>(ctx, scope, code, async (tx) => {
     // For an account that exists, the idle update returns its row and locks it.
     const [user] = await tx.db

@@ -38,7 +38,9 @@ test('a wrong code is shown inline, and a new one can be asked for after 30 seco
   });
   await type('6-digit code', '123 456');
   expect(screen.getByText('That code has expired.')).toBeOnTheScreen();
-  expect(phone.api.callsTo(routes.verifyCode)).toEqual([{ phone: NUMBER, code: '123456' }]);
+  expect(phone.api.callsTo(routes.verifyCode)).toEqual([
+    { phone: NUMBER, code: '123456', clientId: expect.any(String) },
+  ]);
   expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
   await pass(30_000);

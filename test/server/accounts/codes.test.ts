@@ -1,12 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { routes } from '@zagaye/contract';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { useWorld } from '../../support/server';
 import { askForCode, inParallel, MINUTE, otherThan, tally } from './steps';
 
 const world = useWorld();
 const request = (phone: string) => world.guest.attempt(routes.requestCode, { phone });
-const verify = (phone: string, code: string) =>
-  world.guest.attempt(routes.verifyCode, { phone, code });
+const verify = (phone: string, code: string, clientId?: string) =>
+  world.guest.attempt(routes.verifyCode, { phone, code, clientId });
 
 test.each(['+44 7700 900123', '+233241234567', '08001234567', '02012345678', '0803123456', ''])(
   'no code goes to %j',
@@ -120,4 +121,33 @@ test('replies are the same with and without an account', async () => {
   ];
   const ada = await world.signUp({ tier: 0 });
   expect(await repliesFor(ada.phone)).toEqual(await repliesFor(world.newPhone()));
+});
+
+describe('a code that was redeemed with a clientId', () => {
+  async function redeemNewCode() {
+    const [phone, clientId] = [world.newPhone(), randomUUID()];
+    const code = await askForCode(world, phone);
+    const { body } = await verify(phone, code, clientId);
+    return { phone, code, clientId, lostToken: body.token };
+  }
+
+  test('lets that client retry, which replaces the session whose token was lost', async () => {
+    const { phone, code, clientId, lostToken } = await redeemNewCode();
+    const { body } = await verify(phone, code, clientId);
+    expect(await world.withToken(body.token).call(routes.getMe)).toMatchObject({ phone });
+    expect((await world.withToken(lostToken).attempt(routes.getMe)).status).toBe(401);
+  });
+
+  test('is refused to any other client', async () => {
+    const { phone, code } = await redeemNewCode();
+    expect(tally([await verify(phone, code), await verify(phone, code, randomUUID())])).toEqual({
+      wrong_code: 2,
+    });
+  });
+
+  test('still expires after five minutes', async () => {
+    const { phone, code, clientId } = await redeemNewCode();
+    await world.advance(5 * MINUTE);
+    expect((await verify(phone, code, clientId)).error?.code).toBe('wrong_code');
+  });
 });
