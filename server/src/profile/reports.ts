@@ -1,5 +1,11 @@
-import type { CheckedInput, profileRoutes, ReportSubject } from '@zagaye/contract';
-import { and, desc, eq } from 'drizzle-orm';
+import {
+  after,
+  type CheckedInput,
+  DAY_MS,
+  type profileRoutes,
+  type ReportSubject,
+} from '@zagaye/contract';
+import { and, desc, eq, exists, lte } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { findPerson } from '../accounts/people';
 import { users } from '../accounts/tables';
@@ -8,6 +14,7 @@ import { type Allowance, spendAllowance } from '../platform/allowance';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
 import { notFound, Refusal } from '../platform/refusal';
+import type { Sweep } from '../platform/sweeps';
 import { shops } from '../shops/tables';
 import { reports } from './tables';
 
@@ -17,6 +24,9 @@ const REPORTS: Allowance = {
   per: 'day',
   message: 'You can send 20 reports a day. Try again tomorrow.',
 };
+
+// Long enough to investigate, so that deleting an account does not destroy the evidence of a scam.
+const RETENTION_AFTER_DELETION_MS = 90 * DAY_MS;
 
 /** Finds a subject only if the reporter may see it. */
 type FindSubject = (
@@ -100,3 +110,16 @@ export async function listReports(
     ({ report, ...phones }) => ({ ...report, ...phones }),
   );
 }
+
+export const dropExpiredReports: Sweep = {
+  name: 'drop_expired_reports',
+  schedule: '30 2 * * *',
+  async run(ctx) {
+    const cutoff = after(ctx.clock.now(), -RETENTION_AFTER_DELETION_MS);
+    const deletedAccused = ctx.db
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, reports.accusedId), lte(users.deletedAt, cutoff)));
+    return (await ctx.db.delete(reports).where(exists(deletedAccused))).rowCount ?? 0;
+  },
+};

@@ -4,7 +4,7 @@ import { endpoint } from '../platform/endpoint';
 import { deleteAccount, deletionBlockers } from './deletion';
 import { editProfile } from './edit';
 import { resetPin, sendResetCode } from './pin-reset';
-import { fileReport } from './reports';
+import { dropExpiredReports, fileReport } from './reports';
 import { applyLateVerdict } from './verdicts';
 import { followPendingChecks, readVerification, verifyIdentity } from './verification';
 
@@ -24,7 +24,7 @@ export const profileArea = (areas: Area[]): Area => ({
     ),
     endpoint(routes.report, (ctx, { userId, input }) => fileReport(ctx, userId, input)),
   ],
-  sweeps: [followPendingChecks],
+  sweeps: [followPendingChecks, dropExpiredReports],
   async onPartnerEvent(ctx, event) {
     if (event.type === 'identity') await applyLateVerdict(ctx, event.reference, event.verdict);
   },

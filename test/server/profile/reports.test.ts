@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { type ReportSubject, routes } from '@zagaye/contract';
 import { expect, test } from 'vitest';
-import { listReports } from '../../../server/src/profile/reports';
+import { dropExpiredReports, listReports } from '../../../server/src/profile/reports';
 import { type Member, useWorld } from '../../support/server';
+import { DAY } from '../accounts/steps';
 
 const world = useWorld();
 const report = (member: Member, kind: ReportSubject['kind'], id: string) =>
@@ -56,4 +57,22 @@ test("what the reporter can't see is not found, and nobody reports themselves", 
   expect((await report(ada, 'shop', randomUUID())).status).toBe(404);
   expect((await report(ada, 'user', randomUUID())).status).toBe(404);
   expect((await report(femi, 'message', id)).error?.message).toBe("You can't report yourself.");
+});
+
+test('a report is erased 90 days after the reported account is deleted', async () => {
+  const [ada, femi, bola] = [await world.signUp(), await world.signUp(), await world.signUp()];
+  await report(ada, 'user', femi.id);
+  await report(ada, 'user', bola.id);
+  await femi.call(routes.deleteMe, { pin: femi.pin });
+
+  async function listAccusedAfter(days: number) {
+    await world.advance(days * DAY);
+    await dropExpiredReports.run(world.ctx);
+    const { items } = await listReports(world.ctx, { limit: 10 });
+    return items
+      .filter(({ reporterId }) => reporterId === ada.id)
+      .map(({ accusedId }) => accusedId);
+  }
+  expect(await listAccusedAfter(89)).toEqual([bola.id, femi.id]);
+  expect(await listAccusedAfter(1)).toEqual([bola.id]);
 });
