@@ -5,6 +5,7 @@ import type { Context } from '../platform/context';
 import { notFound, parseOrRefuse, Refusal } from '../platform/refusal';
 import { listReports } from '../profile/reports';
 import { setWalletFrozen } from '../wallets/freeze';
+import { readWalletOfAccount } from '../wallets/read';
 import { listStuckTransfers, tracePayment } from './payments';
 
 interface Operated {
@@ -19,10 +20,11 @@ interface Command {
   run(server: Operated, ...args: string[]): Promise<unknown>;
 }
 
-async function findUserId(ctx: Context, numberOrId: string) {
-  const person = await (id.safeParse(numberOrId).success
-    ? findPerson(ctx, numberOrId)
-    : findPersonByPhone(ctx, parseOrRefuse(phone, numberOrId)));
+/** `account` is a phone number, a user id, or a wallet id as the audit prints it. */
+async function findUserId(ctx: Context, account: string) {
+  const person = await (id.safeParse(account).success
+    ? findPerson(ctx, (await readWalletOfAccount(ctx, account))?.userId ?? account)
+    : findPersonByPhone(ctx, parseOrRefuse(phone, account)));
   if (!person) throw notFound('account');
   return person.id;
 }
@@ -73,11 +75,20 @@ const COMMANDS: Record<string, Command> = {
 };
 
 const USAGE = [
-  'Commands (an account is a phone number or a user id):',
+  'Commands (an account is a phone number, a user id or a wallet id):',
   ...Object.entries(COMMANDS).map(
     ([name, { takes, does }]) => `  ${[name, ...takes].join(' ').padEnd(30)}${does}`,
   ),
 ].join('\n');
+
+// JSON.stringify escapes the C0 controls, but not these. Users' text must not control a terminal.
+const C1_AND_BIDI_CONTROLS = /[\u007f-\u009f\p{Bidi_Control}]/gu;
+
+const formatJson = (value: unknown) =>
+  JSON.stringify(value, null, 2).replace(
+    C1_AND_BIDI_CONTROLS,
+    (control) => `\\u${control.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 
 export async function runCommand(server: Operated, [name = '', ...args]: string[]) {
   const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
@@ -87,11 +98,7 @@ export async function runCommand(server: Operated, [name = '', ...args]: string[
 
   try {
     const result = await command.run(server, ...args);
-    // As JSON, so that a user's text can't drive the operator's terminal.
-    return {
-      ok: true,
-      output: typeof result === 'string' ? result : JSON.stringify(result, null, 2),
-    };
+    return { ok: true, output: typeof result === 'string' ? result : formatJson(result) };
   } catch (error) {
     if (error instanceof Refusal) return { ok: false, output: error.message };
     throw error;

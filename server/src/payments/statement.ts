@@ -18,6 +18,14 @@ async function withoutSettledTransfers(ctx: Context, lines: StatementLine[]) {
     .from(legs)
     .where(inArray(legs.reference, references));
   const states = new Map(known.map((leg) => [leg.reference, leg.state]));
+  // A leg is stored before it is sent, so this means lost data, as after restoring an old backup.
+  const missingReferences = references.filter((reference) => !states.has(reference));
+  if (missingReferences.length > 0) {
+    ctx.log.error(
+      { references: missingReferences },
+      'the statement has transfers that the ledger lacks',
+    );
+  }
   return lines.filter(
     (line) => line.type !== 'transfer' || states.get(line.reference) !== line.status,
   );

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { assembleAreas } from '../../../server/src/areas';
 import { runCommand } from '../../../server/src/operator/commands';
 import { dailyAudit } from '../../../server/src/platform/audit';
+import { readWallet } from '../../../server/src/wallets/read';
 import { useWorld } from '../../support/server';
 import { transferTo, twoUsers } from '../payments/support';
 
@@ -71,6 +72,15 @@ it('freezes and unfreezes a wallet', async () => {
   expect((await ada.pay(transferTo(bola, 100))).state).toBe('succeeded');
 });
 
+it('freezes a wallet by the id that the audit prints', async () => {
+  const [ada] = await twoUsers(world);
+  const { accountId } = await readWallet(world.ctx, ada.id);
+
+  await operate('freeze', accountId);
+
+  expect((await ada.call(routes.getWallet)).status).toBe('frozen');
+});
+
 it('moves an account to a new number, which still needs its PIN', async () => {
   const [ada, bola] = await twoUsers(world);
   const phone = world.newPhone();
@@ -98,6 +108,18 @@ it('reads reports', async () => {
   expect((await read('reports')).items).toMatchObject([
     { reporterPhone: ada.phone, accusedPhone: bola.phone, reason: 'scam' },
   ]);
+});
+
+it("escapes terminal control characters in a user's text", async () => {
+  const [ada, bola] = await twoUsers(world);
+  const details = 'Ọ̀ṣun \u009b2J \u202e';
+  await ada.call(routes.report, {
+    subject: { kind: 'user', id: bola.id },
+    reason: 'scam',
+    details,
+  });
+
+  expect((await operate('reports')).output).toContain('"Ọ̀ṣun \\u009b2J \\u202e"');
 });
 
 it.each([[[]], [['constructor']], [['freeze']], [['freeze', '0803', '123', '4567']]])(

@@ -101,3 +101,12 @@ it('names a transfer that the partner paid after saying that it had failed', asy
 
   expect(await world.audit()).toEqual([expect.stringContaining(reference)]);
 });
+
+it('logs the reference of a transfer that the ledger lacks', async () => {
+  await addLine({ type: 'transfer', reference: 'sentafterthebackup', status: 'succeeded' });
+  await world.settle();
+
+  expect(world.logs).toContainEqual(
+    expect.objectContaining({ level: 50, references: ['sentafterthebackup'] }),
+  );
+});
