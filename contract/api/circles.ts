@@ -32,7 +32,7 @@ export type CircleMember = z.infer<typeof CircleMember>;
 const CircleRound = z
   .object({
     round: z.int(),
-    dueDate: day,
+    dueDate: z.iso.date(),
     collectorId: id,
     paidOutKobo: kobo,
     release: z

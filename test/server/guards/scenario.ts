@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { after, DAY_MS, lagosDay, naira, routes, SECOND_MS } from '@zagaye/contract';
 import sharp from 'sharp';
 import { createConsoleClient } from '../../../dev/server/client/console';
@@ -16,6 +18,9 @@ export const createPhoto = (edgePixels = 8) =>
   sharp({ create: { width: edgePixels, height: edgePixels, channels: 3, background: 'indigo' } })
     .png()
     .toBuffer();
+
+export const readRecording = (fileName) =>
+  readFile(path.join(__dirname, '../media/recordings', fileName));
 
 function createAccountFactory({ url, consoleUrl }) {
   const guest = createClient(url);

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { after, HOUR_MS, MINUTE_MS, routes, SECOND_MS } from '@zagaye/contract';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { useWorld } from '../../support/server';
+import { POLL_OPTIONS } from './blocked-calls';
 import { createScenario, PRICE_KOBO } from './scenario';
 
 const ROLES = ['owner', 'member', 'formerMember', 'stranger', 'newUser'];
@@ -114,7 +115,7 @@ async function flushEvents(sockets) {
   const marker = randomUUID();
   world.ctx.io.emit('test:flush', marker);
   const isFlushed = ({ io, heard }) => io.disconnected || heard('test:flush').includes(marker);
-  await expect.poll(() => sockets.every(isFlushed), { timeout: 30_000, interval: 10 }).toBe(true);
+  await expect.poll(() => sockets.every(isFlushed), POLL_OPTIONS).toBe(true);
 }
 
 test('the tables cover every event in the contract', () => {
@@ -144,7 +145,7 @@ test.for(SERVER_EVENTS)('%s (%s) reaches only %j', async ([event, , expectedRole
 
   await trigger(users, sockets);
   await expect
-    .poll(() => [...receivers], { timeout: 30_000, interval: 10 })
+    .poll(() => [...receivers], POLL_OPTIONS)
     .toEqual(expect.arrayContaining(expectedRoles));
   await flushEvents(Object.values(sockets));
 
