@@ -10,6 +10,7 @@ export * from './api/notices';
 export * from './api/orders';
 export * from './api/payments';
 export * from './api/profile';
+export * from './api/revalidation';
 export * from './api/rooms';
 export * from './api/route';
 export * from './api/sales';

@@ -7,6 +7,7 @@ import { type NoticeEvents, noticeRoutes } from './notices';
 import { type OrderEvents, orderRoutes } from './orders';
 import { type PaymentEvents, paymentRoutes } from './payments';
 import { profileRoutes } from './profile';
+import { revalidationRoutes } from './revalidation';
 import { roomRoutes } from './rooms';
 import { salesRoutes } from './sales';
 import { serviceRoutes } from './service';
@@ -15,6 +16,7 @@ import { shopRoutes } from './shops';
 /** Every REST call, by name. */
 export const routes = {
   ...serviceRoutes,
+  ...revalidationRoutes,
   ...accountRoutes,
   ...profileRoutes,
   ...noticeRoutes,

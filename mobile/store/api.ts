@@ -26,15 +26,16 @@ const baseQuery: BaseQuery = async (ask, { dispatch, extra }) => {
   }
 };
 
+/** A screen that mounts reuses a reply younger than this. */
+export const FRESH_SECONDS = 30;
+
 /** The cache of server data. Each area injects its own endpoints. */
 export const api = createApi({
   baseQuery,
   tagTypes: ['Me', 'Wallet'],
   // The default waits for every call in flight, so one slow call would hold all news back.
   invalidationBehavior: 'immediately',
-  refetchOnMountOrArgChange: 30,
-  refetchOnFocus: true,
-  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: FRESH_SECONDS,
   keepUnusedDataFor: 300,
   endpoints: () => ({}),
 });

@@ -7,6 +7,7 @@ import { noticesStore } from './notices';
 import { onboardingStore } from './onboarding';
 import { ordersStore } from './orders';
 import { profileStore } from './profile';
+import { revalidationStore } from './revalidation';
 import { roomsStore } from './rooms';
 import { sessionStore } from './session';
 import type { StoreArea } from './types';
@@ -15,6 +16,7 @@ import { walletStore } from './wallet';
 export const areas: StoreArea[] = [
   sessionStore,
   connectionStore,
+  revalidationStore,
   noticesStore,
   onboardingStore,
   profileStore,

@@ -1,8 +1,12 @@
+import type { InfiniteData } from '@reduxjs/toolkit/query/react';
 import type { Page } from '@zagaye/contract';
 
 interface Paged<Item> {
   pages: Page<Item>[];
 }
+
+export const isPaged = (data: unknown): data is InfiniteData<unknown, unknown> =>
+  'pageParams' in Object(data);
 
 export const itemsOf = <Item>(list: Paged<Item> | undefined): Item[] =>
   list?.pages.flatMap((page) => page.items) ?? [];

@@ -23,6 +23,8 @@ export interface RootState {
   session: ReturnType<typeof sessionSlice.reducer>;
 }
 
+export type CacheEntry = NonNullable<RootState['api']['queries'][string]>;
+
 export type AppDispatch = ThunkDispatch<RootState, Extra, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Extra, UnknownAction>;
 

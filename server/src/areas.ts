@@ -10,6 +10,7 @@ import type { PayingArea } from './payments/purpose';
 import { paymentsArea } from './payments/routes';
 import type { Area } from './platform/area';
 import { healthArea } from './platform/health';
+import { createRevalidationArea } from './platform/revalidation';
 import { profileArea } from './profile/routes';
 import { roomsArea } from './rooms/routes';
 import { salesArea } from './sales/routes';
@@ -38,5 +39,6 @@ export function assembleAreas(): Area[] {
     notificationsArea,
     accountsArea,
   ];
-  return [healthArea, profileArea(areas), ...areas];
+  const productAreas = [profileArea(areas), ...areas];
+  return [healthArea, createRevalidationArea(productAreas), ...productAreas];
 }

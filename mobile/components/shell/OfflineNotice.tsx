@@ -18,7 +18,7 @@ export function OfflineNotice({ query = {} }: OfflineNoticeProps) {
   const savedAt = useAppSelector((state) => selectSavedReply(state, query)?.fetchedAt);
   if (online) return null;
 
-  const fetchedAt = query.fulfilledTimeStamp ?? savedAt;
+  const fetchedAt = savedAt ?? query.fulfilledTimeStamp;
   if (!fetchedAt) return <OfflineStrip />;
   const asOf = clock.fromPhoneTime(fetchedAt);
   const format = daysUntil(asOf, now) === 0 ? formatTime : formatDateTime;

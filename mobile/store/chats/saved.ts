@@ -5,7 +5,7 @@ import type { Listeners, RootState } from '../types';
 import { chatsRestored, selectChats, type KnownChats } from './slice';
 import { THREAD_PAGE } from './thread';
 
-const SAVED_CHATS = 50;
+export const SAVED_CHATS = 50;
 const PREVIEW_CHARACTERS = 200;
 const MESSAGE_BUDGET_CHARACTERS = 200_000;
 const SAVE_EVERY_MS = 500;

@@ -1,9 +1,17 @@
-import type { Message } from '@zagaye/contract';
-import { appForegrounded } from '../connection';
-import { selectSessionStatus, selectUser } from '../session';
-import type { AppThunk, Listeners } from '../types';
+import { routes, type Message } from '@zagaye/contract';
+import type { CachedResource } from '../revalidation/revalidate';
+import { selectUser } from '../session';
+import type { AppThunk, Listeners, RootState } from '../types';
 import { chatsApi } from './api';
-import { cardRevised, chatLeft, chatsSynced, messageArrived, selectChat } from './slice';
+import { SAVED_CHATS } from './saved';
+import {
+  cardRevised,
+  chatLeft,
+  chatsSynced,
+  messageArrived,
+  selectChat,
+  selectChats,
+} from './slice';
 import { lastSeqOf } from './thread';
 
 const { refreshConversation, syncConversations } = chatsApi.endpoints;
@@ -26,6 +34,19 @@ export const syncChats = (): AppThunk<Promise<unknown>> => async (dispatch, getS
   absentIds.filter(isOpen).forEach((id) => dispatch(refreshChat(id)));
 };
 
+/** The list's first page as events have updated it, which equals the server's if none was missed. */
+export function selectChatListResource(state: RootState): CachedResource {
+  const { synced, nextCursor } = state.chats;
+  const chats = selectChats(state);
+  const hasNextPage = chats.length > SAVED_CHATS || nextCursor !== null;
+  const firstPage = {
+    path: routes.listConversations.path,
+    input: { limit: SAVED_CHATS },
+    data: { items: chats.slice(0, SAVED_CHATS), nextCursor: hasNextPage },
+  };
+  return { replies: synced ? [firstPage] : [], refetch: syncChats() };
+}
+
 export const receiveMessage =
   (message: Message): AppThunk =>
   (dispatch, getState) => {
@@ -34,8 +55,7 @@ export const receiveMessage =
     if (!chat || message.seq > lastSeqOf(chat) + 1) dispatch(refreshChat(message.conversationId));
   };
 
-export function followChats({ onEvent, startListening }: Listeners) {
-  onEvent('chat:ready', (_, { dispatch }) => dispatch(syncChats()));
+export function followChats({ onEvent }: Listeners) {
   onEvent('message:new', (message, { dispatch }) => dispatch(receiveMessage(message)));
   onEvent('message:revised', (revision, { dispatch }) => dispatch(cardRevised(revision)));
   onEvent('conversation:left', ({ conversationId }, { dispatch }) =>
@@ -44,11 +64,5 @@ export function followChats({ onEvent, startListening }: Listeners) {
   onEvent('conversation:update', ({ conversationId }, { dispatch }) => {
     dispatch(refreshChat(conversationId));
     dispatch(chatsApi.util.invalidateTags(['GroupMembers']));
-  });
-
-  startListening({
-    predicate: (action, state) =>
-      appForegrounded.match(action) && selectSessionStatus(state) === 'signedIn',
-    effect: (_, { dispatch }) => void dispatch(syncChats()),
   });
 }

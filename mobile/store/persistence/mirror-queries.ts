@@ -1,13 +1,8 @@
-import type { InfiniteData } from '@reduxjs/toolkit/query/react';
 import { toFailure } from '@/services/api/failure';
 import { api } from '../api';
-import type { AppThunk, Listeners, RootState } from '../types';
+import { isPaged } from '../pages';
+import type { AppThunk, CacheEntry, Listeners } from '../types';
 import { replyForgotten, replySaved, savedReplyKey, selectSavedReply } from './saved-replies';
-
-type CacheEntry = NonNullable<RootState['api']['queries'][string]>;
-
-const isPaged = (data: unknown): data is InfiniteData<unknown, unknown> =>
-  'pageParams' in Object(data);
 
 const firstPageOf = (data: unknown) =>
   isPaged(data) && data.pages.length > 1
@@ -31,7 +26,7 @@ const mirror =
     } else if (entry.data === undefined) {
       if (saved) dispatch(setData(entry, saved.data));
     } else {
-      const fetchedAt = entry.fulfilledTimeStamp ?? saved?.fetchedAt;
+      const fetchedAt = Math.max(entry.fulfilledTimeStamp ?? 0, saved?.fetchedAt ?? 0);
       if (!fetchedAt || (entry.data === saved?.data && fetchedAt === saved?.fetchedAt)) return;
       dispatch(
         replySaved({ key, reply: { endpointName, data: firstPageOf(entry.data), fetchedAt } }),

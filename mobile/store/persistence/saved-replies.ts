@@ -31,6 +31,12 @@ export const savedRepliesSlice = createSlice({
         state.byKey[payload.key] = payload.reply;
       },
     },
+    repliesConfirmed(state, { payload }: PayloadAction<{ keys: string[]; confirmedAt: number }>) {
+      for (const key of payload.keys) {
+        const reply = state.byKey[key];
+        if (reply) reply.fetchedAt = Math.max(reply.fetchedAt, payload.confirmedAt);
+      }
+    },
     replyForgotten(state, { payload: key }: PayloadAction<string>) {
       delete state.byKey[key];
     },
@@ -40,5 +46,5 @@ export const savedRepliesSlice = createSlice({
   },
 });
 
-export const { replySaved, replyForgotten } = savedRepliesSlice.actions;
+export const { replySaved, repliesConfirmed, replyForgotten } = savedRepliesSlice.actions;
 export const { selectSavedReply } = savedRepliesSlice.selectors;

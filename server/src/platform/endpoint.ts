@@ -18,6 +18,12 @@ export interface Endpoint {
     request: Request,
     response: Response,
   ): Promise<unknown>;
+  /** Runs the handler as the caller of `parentCall`. `input` has the path and query parameters. */
+  answerSubrequest(
+    ctx: Context,
+    parentCall: Omit<Call<Route>, 'input'>,
+    input: object,
+  ): Promise<unknown>;
 }
 
 /** The one gate for REST calls and sockets. */
@@ -37,11 +43,13 @@ export async function admit(
   return caller;
 }
 
-function readInput(route: Route, request: Request) {
-  const params = route.params?.safeParse(request.params);
+function parseInput<R extends Route>(route: R, pathParameters: unknown, input: unknown) {
+  const params = route.params?.safeParse(pathParameters);
   if (params?.error) throw notFound('page');
-  const sent: unknown = route.method === 'GET' ? request.query : (request.body ?? {});
-  return { ...(route.input && parseOrRefuse(route.input, sent)), ...params?.data };
+  return {
+    ...(route.input && parseOrRefuse(route.input, input)),
+    ...params?.data,
+  } as CheckedInput<R>;
 }
 
 /** Binds a handler to its route. The handler sees only an admitted caller and checked input. */
@@ -55,12 +63,15 @@ export function endpoint<R extends Route>(
       const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
       const caller =
         route.access === 'public' ? null : await admit(ctx, authenticate, token, route.access);
+      const rawInput: unknown = route.method === 'GET' ? request.query : (request.body ?? {});
       return handle(ctx, {
         ...caller,
-        input: readInput(route, request),
+        input: parseInput(route, request.params, rawInput),
         request,
         response,
       } as Call<R>);
     },
+    answerSubrequest: async (ctx, parentCall, input) =>
+      handle(ctx, { ...parentCall, input: parseInput(route, input, input) } as Call<R>),
   };
 }

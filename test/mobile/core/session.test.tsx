@@ -13,12 +13,13 @@ import {
   renderApp,
   renderPart,
 } from '../../support/app';
-import { aChat, endingWith, phoneWith } from '../chats/samples';
+import { aChat, endingWith, phoneWith, synced } from '../chats/samples';
 
 const REASON = 'Your account was opened on another phone.';
 
 test('a second account on the same phone sees nothing of the first', async () => {
-  const phone = phoneWith(endingWith(aChat(), 1, { body: 'First account’s chat' }));
+  const chat = endingWith(aChat(), 1, { body: 'First account’s chat' });
+  const phone = phoneWith(chat);
   phone.api.reply(routes.listNotices, onePage(aNotice({ body: 'First account’s notice' })));
   const { store } = await renderPart(phone, <></>);
   const everything = async () =>
@@ -26,6 +27,8 @@ test('a second account on the same phone sees nothing of the first', async () =>
   store.dispatch(api.endpoints.listNotices.initiate());
   await phone.receive('chat:ready');
   expect(String(await phone.storedValues())).toMatch(/(?=.*account’s chat)(?=.*account’s notice)/);
+  // Only the first account's request, which is still in flight at sign-out, has a version.
+  phone.api.reply(routes.syncConversations, ({ version }) => (version ? synced(chat) : synced()));
   phone.api.delay(routes.syncConversations, 1_000);
   await phone.receive('chat:ready');
 

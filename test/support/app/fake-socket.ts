@@ -16,7 +16,9 @@ export function createFakeSocket() {
   let connected = false;
 
   function setConnected(value: boolean) {
-    if (value !== connected) link.send((connected = value));
+    if (value === connected) return;
+    link.send((connected = value));
+    if (connected) events.send({ name: 'chat:ready', payload: undefined });
   }
 
   function reconnect() {

@@ -35,6 +35,7 @@ export function createPhone(user: User | null = aUser()) {
   let used = false;
   apis.push(api);
   if (user) api.reply(routes.getMe, user);
+  api.reply(routes.revalidate, ({ replies }) => ({ staleIndexes: [...replies.keys()] }));
 
   return {
     user: user!,

@@ -19,7 +19,11 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: async (key, value) => void mockKeychain.set(key, value),
   deleteItemAsync: async (key) => void mockKeychain.delete(key),
 }));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (algorithm, text) => require('node:crypto').hash(algorithm, text),
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => {
   const calendars = () => [{ uses24hourClock: true }];
