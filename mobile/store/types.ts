@@ -40,7 +40,7 @@ export interface Listeners {
   startListening: TypedStartListening<RootState, AppDispatch, Extra>;
 }
 
-interface NamedSlice {
+export interface NamedSlice {
   reducerPath: string;
   reducer(...args: Parameters<Reducer>): unknown;
 }
@@ -50,6 +50,8 @@ export interface StoreArea {
   slices?: NamedSlice[];
   /** Slices that outlive a restart. They must never hold a PIN, code, BVN, NIN or token. */
   persistedSlices?: NamedSlice[];
+  /** Persisted copies of server data. Each field is a record, whose entries are written separately. */
+  cacheSlices?: NamedSlice[];
   /** Queries whose last reply is kept on the device, to draw before the network answers. */
   savedQueries?: { name: string }[];
   listen?(listeners: Listeners): void;

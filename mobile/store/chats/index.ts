@@ -11,7 +11,8 @@ import { followChats } from './sync';
 
 export const chatsStore: StoreArea = {
   slices: [chatsSlice],
-  persistedSlices: [savedChatsSlice, outboxSlice, contactsSlice],
+  persistedSlices: [outboxSlice, contactsSlice],
+  cacheSlices: [savedChatsSlice],
   listen(listeners) {
     followChats(listeners);
     keepChatsOnDevice(listeners);

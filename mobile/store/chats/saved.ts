@@ -1,6 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, weakMapMemoize, type PayloadAction } from '@reduxjs/toolkit';
 import type { Conversation } from '@zagaye/contract';
 import { storeRestored } from '../connection/slice';
+import { getJsonLength } from '../persistence/budget';
 import type { Listeners, RootState } from '../types';
 import { chatsRestored, selectChats, type KnownChats } from './slice';
 import { THREAD_PAGE } from './thread';
@@ -16,7 +17,8 @@ declare module '@/store/types' {
   }
 }
 
-const initialState: KnownChats = { synced: null, byId: {}, threads: {} };
+// `synced` is last, so that an interrupted write never stores a version newer than the chats.
+const initialState: KnownChats = { byId: {}, threads: {}, synced: null };
 
 /** The part of the chats that is kept on the device. It is bounded however much has been read. */
 export const savedChatsSlice = createSlice({
@@ -25,29 +27,30 @@ export const savedChatsSlice = createSlice({
   reducers: { chatsSaved: (_, { payload }: PayloadAction<KnownChats>) => payload },
 });
 
-const withShortPreview = ({ lastMessage, ...chat }: Conversation): Conversation => ({
+// Memoized, so that an unchanged chat keeps its reference and is not written again.
+const truncatePreview = weakMapMemoize(({ lastMessage, ...chat }: Conversation): Conversation => ({
   ...chat,
   lastMessage: lastMessage && {
     ...lastMessage,
     body: lastMessage.body?.slice(0, PREVIEW_CHARACTERS) ?? null,
   },
-});
+}));
 
 /** Takes every chat's newest message before the second newest of any, until the budget is spent. */
-function worthSaving(state: RootState): KnownChats {
+function selectChatsToSave(state: RootState): KnownChats {
   const chats = selectChats(state).slice(0, SAVED_CHATS);
   const threads: KnownChats['threads'] = {};
-  let room = MESSAGE_BUDGET_CHARACTERS;
-  for (let depth = 1; depth <= THREAD_PAGE && room > 0; depth++) {
+  let remainingCharacters = MESSAGE_BUDGET_CHARACTERS;
+  for (let depth = 1; depth <= THREAD_PAGE && remainingCharacters > 0; depth++) {
     for (const { id } of chats) {
       const message = state.chats.threads[id]?.at(-depth);
       if (!message) continue;
-      room -= JSON.stringify(message).length;
-      if (room > 0) (threads[id] ??= []).unshift(message);
+      remainingCharacters -= getJsonLength(message);
+      if (remainingCharacters > 0) (threads[id] ??= []).unshift(message);
     }
   }
-  const byId = Object.fromEntries(chats.map((chat) => [chat.id, withShortPreview(chat)]));
-  return { synced: state.chats.synced, byId, threads };
+  const byId = Object.fromEntries(chats.map((chat) => [chat.id, truncatePreview(chat)]));
+  return { byId, threads, synced: state.chats.synced };
 }
 
 export function keepChatsOnDevice({ startListening }: Listeners) {
@@ -62,7 +65,7 @@ export function keepChatsOnDevice({ startListening }: Listeners) {
       unsubscribe();
       await delay(SAVE_EVERY_MS);
       subscribe();
-      dispatch(savedChatsSlice.actions.chatsSaved(worthSaving(getState())));
+      dispatch(savedChatsSlice.actions.chatsSaved(selectChatsToSave(getState())));
     },
   });
 }

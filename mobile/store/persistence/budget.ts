@@ -1,15 +1,10 @@
-import type { SavedReplies, SavedReply } from './saved-replies';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { SavedReplies } from './saved-replies';
 
 // At three bytes a character this is still under half of the 6 MB that Android allows in all.
 const BUDGET_CHARACTERS = 800_000;
 
-const sizes = new WeakMap<SavedReply, number>();
-
-function sizeOf(reply: SavedReply): number {
-  const size = sizes.get(reply) ?? JSON.stringify(reply).length;
-  sizes.set(reply, size);
-  return size;
-}
+export const getJsonLength = weakMapMemoize((value: object) => JSON.stringify(value).length);
 
 /**
  * Keeps what fits, taking the newest reply of every endpoint before the second newest of any, so
@@ -22,16 +17,16 @@ export function withinBudget(replies: SavedReplies): SavedReplies {
     .map(([key, reply]) => {
       const rank = counts.get(reply.endpointName) ?? 0;
       counts.set(reply.endpointName, rank + 1);
-      return { key, reply, rank, size: key.length + sizeOf(reply) };
+      return { key, reply, rank, size: key.length + getJsonLength(reply) };
     })
     .sort((a, b) => a.rank - b.rank || a.size - b.size);
 
   const kept: SavedReplies = {};
-  let room = BUDGET_CHARACTERS;
+  let remainingCharacters = BUDGET_CHARACTERS;
   for (const { key, reply, size } of ranked) {
-    if (size > room) continue;
+    if (size > remainingCharacters) continue;
     kept[key] = reply;
-    room -= size;
+    remainingCharacters -= size;
   }
   return kept;
 }

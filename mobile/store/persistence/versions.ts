@@ -6,5 +6,5 @@ export const SLICES_VERSION = 1;
 /** By the version that each step leads to. Unsent messages and payment keys must come through. */
 export const sliceMigrations: MigrationManifest = {};
 
-/** Raise it when the reply of a saved query changes shape. Replies of other versions are dropped. */
-export const REPLIES_VERSION = 1;
+/** Raise it when a saved query's reply or a cache slice changes shape. Other versions are dropped. */
+export const CACHE_VERSION = 1;

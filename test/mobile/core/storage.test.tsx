@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { withinBudget } from '@/store/persistence/budget';
+import { createEntryStorage } from '@/store/persistence/entry-storage';
 import { createSplitStorage } from '@/store/persistence/split-storage';
 import { userChanged } from '@/store/session';
 import { createPhone, pass, renderApp, renderPart } from '../../support/app';
@@ -28,6 +29,43 @@ test('with 10,000 long messages received, no stored value is over 1 MB', async (
   await phone.setOnline(false);
   await renderApp(phone, `chats/${chats[0].id}`);
   expect(screen.getByText('251:'.padEnd(4_000, 'ẹ'))).toBeOnTheScreen();
+});
+
+test('a received message writes only the entries of its own chat', async () => {
+  const [chat, otherChat] = [endingWith(aChat(), 1), endingWith(aChat(), 1)];
+  const phone = phoneWith(chat, otherChat);
+  await renderPart(phone, <></>);
+  await pass(5_000);
+  const multiSet = jest.mocked(AsyncStorage.multiSet).mockClear();
+
+  await phone.receive('message:new', aMessage(chat, 2));
+  await pass(2_000);
+
+  expect(multiSet.mock.calls.flatMap(([entries]) => entries.map(([key]) => key))).toEqual([
+    `zagaye.savedChats/byId/${chat.id}`,
+    `zagaye.savedChats/threads/${chat.id}`,
+  ]);
+});
+
+test('an entry whose id has slashes is read back', async () => {
+  const state = { byKey: { 'listShops({"search":"a/b"})': { data: 1 } } };
+
+  await createEntryStorage().setItem('cache', state);
+
+  expect(await createEntryStorage().getItem('cache')).toEqual(state);
+});
+
+test('a corrupt cache is removed by the next write', async () => {
+  await AsyncStorage.multiSet([
+    ['cache/byKey/corrupt', '{'],
+    ['cache/byKey/valid', '{}'],
+  ]);
+  const storage = createEntryStorage();
+  await expect(storage.getItem('cache')).rejects.toThrow();
+
+  await storage.setItem('cache', { byKey: {} });
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
 test('a value of any size is stored in whole characters, comes back, and leaves nothing', async () => {
