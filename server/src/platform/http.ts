@@ -14,6 +14,16 @@ export const WEBHOOK_PATH = '/partner/webhook';
 
 const PREFLIGHT_CACHE_SECONDS = 7_200;
 
+// The server has no HTML pages, which helmet's other headers protect at 0.5 KB a response.
+const securityHeaders = [
+  helmet.contentSecurityPolicy({
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  }),
+  helmet.strictTransportSecurity(),
+  helmet.xContentTypeOptions(),
+];
+
 const logRequests = (ctx: Context) =>
   pinoHttp({
     logger: ctx.log,
@@ -55,8 +65,8 @@ export function serveHttp(app: Express, ctx: Context, areas: Area[], authenticat
   ) => ctx.trackTask(handle({ ...ctx, log: request.log }));
 
   app.use(logRequests(ctx));
+  app.use(securityHeaders);
   // Callers prove themselves by bearer token, never by cookie, so any origin may call.
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(cors({ maxAge: PREFLIGHT_CACHE_SECONDS, exposedHeaders: ['Date', 'X-Request-Id'] }));
   app.use(compression());
 

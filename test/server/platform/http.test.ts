@@ -22,6 +22,16 @@ it('answers its health check, with a request id that is also in the log', async 
     .toContain(headers.get('x-request-id'));
 });
 
+it('sends the security headers of an API', async () => {
+  const { headers } = await world.guest.attempt(routes.health);
+
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+    'strict-transport-security': 'max-age=31536000; includeSubDomains',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 it.each([
   ['{"phone":', {}],
   ['[]', {}],

@@ -26,6 +26,10 @@ export const accountCases = {
   ],
   unlock: [expectForNewUser('wrong_pin'), withNewUser(({ pin }) => ({ pin }))],
   signOut: [expectForNewUser('ok'), withNewUser()],
+  revalidate: [
+    ANY_USER,
+    ({ owner }) => [owner, { replies: [{ path: '/me', digest: '0123456789abcdef' }] }],
+  ],
   getMe: [ANY_USER, ({ owner }) => [owner]],
   updateMe: [
     refuseOthers('invalid_input'),
