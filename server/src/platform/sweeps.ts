@@ -79,22 +79,31 @@ export const migrateSweepQueue = (pool: Pool, log: Logger) =>
 
 export function createSweeper(ctx: Context, sweeps: Sweep[]) {
   const latestRuns = new Map<Sweep, Promise<number>>();
-  let stopping = false;
+  /** Sweeps with a run that is queued but has not started. */
+  const queuedSweeps = new Set<Sweep>();
+  let isStopping = false;
 
-  /** Queues behind a run in progress, so that "nothing left" is true when it returns. */
-  function drain(sweep: Sweep): Promise<number> {
-    const untilEmpty = async () => {
+  /** Runs `sweep` until it finds no rows, after any run in progress. Returns the row count. */
+  function drainSweep(sweep: Sweep): Promise<number> {
+    const runUntilEmpty = async () => {
+      queuedSweeps.delete(sweep);
       let total = 0;
-      for (let count; !stopping && (count = await sweep.run(ctx)) > 0;) total += count;
+      for (let count; !isStopping && (count = await sweep.run(ctx)) > 0;) total += count;
       return total;
     };
-    const next = (latestRuns.get(sweep) ?? Promise.resolve(0)).then(untilEmpty, untilEmpty);
+    queuedSweeps.add(sweep);
+    const next = (latestRuns.get(sweep) ?? Promise.resolve(0)).then(runUntilEmpty, runUntilEmpty);
     latestRuns.set(sweep, next);
     return next;
   }
 
-  const taskFor = (sweep: Sweep) => async () => {
-    await drain(sweep).catch((err) => ctx.log.error({ err, sweep: sweep.name }, 'a sweep failed'));
+  /**
+   * The task does not await the run. Otherwise the jobs of one slow sweep would occupy every worker
+   * slot and block the other sweeps.
+   */
+  const createTask = (sweep: Sweep) => () => {
+    if (queuedSweeps.has(sweep)) return;
+    drainSweep(sweep).catch((err) => ctx.log.error({ err, sweep: sweep.name }, 'a sweep failed'));
   };
 
   return {
@@ -103,13 +112,13 @@ export function createSweeper(ctx: Context, sweeps: Sweep[]) {
       const frequent = sweeps.filter((sweep) => !sweep.schedule);
       for (let busy = true; busy;) {
         busy = false;
-        for (const sweep of frequent) busy = (await drain(sweep)) > 0 || busy;
+        for (const sweep of frequent) busy = (await drainSweep(sweep)) > 0 || busy;
       }
     },
 
-    /** Starts the worker, and returns the function that stops it after its current batch. */
+    /** Starts the worker. The returned function stops it and awaits the batches in progress. */
     async start(pool: Pool) {
-      const launch = () =>
+      const startRunner = () =>
         run({
           ...workerOptions(pool, ctx.log),
           concurrency: 3,
@@ -117,30 +126,33 @@ export function createSweeper(ctx: Context, sweeps: Sweep[]) {
           // Unbatched, a connection lost as a job ends is an unhandled rejection, which ends the
           // process. Batched, it only stops the worker.
           preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-          taskList: Object.fromEntries(sweeps.map((sweep) => [sweep.name, taskFor(sweep)])),
+          taskList: Object.fromEntries(sweeps.map((sweep) => [sweep.name, createTask(sweep)])),
           parsedCronItems: parseCronItems(
             sweeps.map(({ name, schedule = '* * * * *' }) => ({ task: name, match: schedule })),
           ),
         });
 
-      let askToStop: () => void;
-      const askedToStop = new Promise<void>((resolve) => (askToStop = resolve));
+      let requestStop: () => void;
+      const stopRequested = new Promise<void>((resolve) => (requestStop = resolve));
 
-      async function keepRunning(runner: Runner | void) {
+      async function superviseRunner(runner: Runner | void) {
         for (;;) {
-          await Promise.race([runner?.promise, askedToStop]);
-          if (!stopping) await Promise.race([sleep(RESTART_AFTER_MS), askedToStop]);
-          // It refuses only if it has stopped already.
-          if (stopping) return runner?.stop().catch(() => {});
-          runner = await launch().catch((err) => ctx.log.warn({ err }, 'the sweeps are stopped'));
+          await Promise.race([runner?.promise, stopRequested]);
+          if (!isStopping) await Promise.race([sleep(RESTART_AFTER_MS), stopRequested]);
+          // `stop` rejects only if the runner has already stopped.
+          if (isStopping) return runner?.stop().catch(() => {});
+          runner = await startRunner().catch((err) =>
+            ctx.log.warn({ err }, 'the sweeps are stopped'),
+          );
         }
       }
 
-      const stopped = keepRunning(await launch());
+      const runnerStopped = superviseRunner(await startRunner());
       return async () => {
-        stopping = true;
-        askToStop();
-        await stopped;
+        isStopping = true;
+        requestStop();
+        await runnerStopped;
+        await Promise.allSettled(latestRuns.values());
       };
     },
   };
