@@ -18,6 +18,9 @@ const UPLOADS: Allowance = {
   message: 'You can send 1,000 photos and voice notes a day. Try again tomorrow.',
 };
 
+// A file is buffered in memory until it is stored, so this bounds what one user can hold there.
+const MAX_PARALLEL_UPLOADS = 10;
+
 const readForm = promisify(
   multer({
     limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 5, fieldSize: 1_024 },
@@ -27,7 +30,7 @@ const readForm = promisify(
 const noFile = () =>
   new Refusal('invalid_input', 'Attach one photo or voice note.', { field: 'file' });
 
-export async function receiveFile(request: Request, response: Response): Promise<Buffer> {
+async function receiveFile(request: Request, response: Response): Promise<Buffer> {
   await readForm(request, response).catch((error) => {
     throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
       ? new Refusal(
@@ -49,7 +52,7 @@ interface CheckedFile {
 }
 
 /** The bytes decide what a file is. Its name and its declared type are never read. */
-export async function storeUpload(ctx: Context, ownerId: string, sent: Buffer): Promise<string> {
+async function storeUpload(ctx: Context, ownerId: string, sent: Buffer): Promise<string> {
   await spendAllowance(ctx, UPLOADS, ownerId);
   const file: CheckedFile | undefined = (await readPhoto(sent)) ?? (await readVoiceNote(sent));
   if (!file) {
@@ -73,4 +76,33 @@ export async function storeUpload(ctx: Context, ownerId: string, sent: Buffer): 
     createdAt: ctx.clock.now(),
   });
   return urlOfUpload(id);
+}
+
+const uploadCounts = new Map<string, number>();
+
+function adjustUploadCount(userId: string, delta: 1 | -1) {
+  const count = (uploadCounts.get(userId) ?? 0) + delta;
+  if (count === 0) uploadCounts.delete(userId);
+  else uploadCounts.set(userId, count);
+  return count;
+}
+
+/** Reads and stores the file in `request`, and returns its URL. */
+export async function acceptUpload(
+  ctx: Context,
+  userId: string,
+  request: Request,
+  response: Response,
+) {
+  try {
+    if (adjustUploadCount(userId, 1) > MAX_PARALLEL_UPLOADS) {
+      throw new Refusal(
+        'rate_limited',
+        `You can send ${MAX_PARALLEL_UPLOADS} files at a time. Try again in a moment.`,
+      );
+    }
+    return await storeUpload(ctx, userId, await receiveFile(request, response));
+  } finally {
+    adjustUploadCount(userId, -1);
+  }
 }

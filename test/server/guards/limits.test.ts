@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { request as createRequest } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import { routes } from '@zagaye/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { withConnection } from '../../../dev/server/database';
 import { WEBHOOK_PATH } from '../../../server/src/platform/http';
 import { inParallel, tally } from '../accounts/steps';
+import { POLL_OPTIONS } from './blocked-calls';
 import { useCappedServer } from './capped-server';
 import { createPhoto, readRecording } from './scenario';
 
@@ -161,4 +163,28 @@ test("a socket's queue stops at 1 MB while the database is blocked", async () =>
   });
 
   expect(tally(replies)).toEqual({ ok: 10, rate_limited: 20 });
+});
+
+test('an eleventh parallel upload is refused until another is aborted', async () => {
+  const { stranger } = server.scenario;
+  const photo = await createPhoto();
+  const getUploadError = async () => (await stranger.attemptUpload(photo)).error?.message;
+  const headers = {
+    authorization: `Bearer ${stranger.token}`,
+    'content-type': 'multipart/form-data; boundary=x',
+  };
+
+  const stalledUploads = Array.from({ length: 11 }, () => {
+    const upload = createRequest(`${server.url}/media`, { method: 'POST', headers }).on(
+      'error',
+      () => {},
+    );
+    upload.write('--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nbytes');
+    return upload;
+  });
+  await Promise.race(stalledUploads.map((upload) => once(upload, 'response')));
+  expect(await getUploadError()).toContain('10 files at a time');
+
+  for (const upload of stalledUploads) upload.destroy();
+  await expect.poll(getUploadError, POLL_OPTIONS).toBeUndefined();
 });
