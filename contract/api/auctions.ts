@@ -43,7 +43,7 @@ export const AuctionDetails = z.object({
   itemId: z.string('Choose an item').min(1, 'Choose an item').pipe(id),
   startKobo: amountBetween('The starting bid', ITEM_RULES.minPriceKobo, HIGHEST_BID_KOBO),
   incrementKobo: amountBetween('The increment', naira(1), HIGHEST_BID_KOBO),
-  endsAt: z.iso.datetime('Choose when the auction ends'),
+  endsAt: z.iso.datetime({ offset: true, error: 'Choose when the auction ends' }),
   roomIds: z
     .array(id)
     .max(AUCTION_RULES.rooms, `An auction can be posted in ${AUCTION_RULES.rooms} rooms at most`)
