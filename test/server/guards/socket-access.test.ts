@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { after, HOUR_MS, MINUTE_MS, routes, SECOND_MS } from '@zagaye/contract';
+import { after, ERROR_STATUS, HOUR_MS, MINUTE_MS, routes, SECOND_MS } from '@zagaye/contract';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { useWorld } from '../../support/server';
 import { POLL_OPTIONS } from './blocked-calls';
@@ -121,6 +121,12 @@ async function flushEvents(sockets) {
 test('the tables cover every event in the contract', () => {
   const covered = ['message:send', ...SERVER_EVENTS.map(([event]) => event)];
   expect(new Set(covered)).toEqual(new Set(listContractEvents()));
+});
+
+test('docs/api.md lists every event and error code', () => {
+  const page = readFileSync(path.join(__dirname, '../../../docs/api.md'), 'utf8');
+  const names = [...listContractEvents(), ...Object.keys(ERROR_STATUS)];
+  expect(names.filter((name) => !page.includes(`\`${name}\``))).toEqual([]);
 });
 
 test('the server listens for no client event but message:send', async () => {
