@@ -1,99 +1,97 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, or, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Tx } from '../platform/context';
 import { placeholders, statement } from '../platform/database';
-import { OUTSIDE, PLATFORM } from './accounts';
 import { ledgerAccounts, postings } from './tables';
 
-export interface Move {
+interface Move {
   reference: string;
   fromAccountId: string;
   toAccountId: string;
   amountKobo: number;
 }
 
-interface Change {
-  accountId: string;
-  net: number;
-  reserved: number;
-  /** The partner has taken the money or is owed it, so a shortfall becomes a receivable. */
-  forced: boolean;
+// PLATFORM and OUTSIDE keep no running balance, so that no payment waits for their row locks.
+const hasRunningBalance = sql`${ledgerAccounts.kind} in ('wallet', 'pot')`;
+
+/** With `forced`, the partner has taken the money or is owed it: a shortfall becomes a receivable. */
+function buildBalanceChange(change: Record<'net' | 'reserved' | 'forced', SQLWrapper>) {
+  const netKobo = sql`${ledgerAccounts.netKobo} + (${change.net})`;
+  const reservedKobo = sql`${ledgerAccounts.reservedKobo} + (${change.reserved})`;
+  const shortfall = sql`greatest(0, (${reservedKobo}) - (${netKobo}))`;
+  return {
+    netKobo,
+    reservedKobo,
+    // Unforced, the receivable can only shrink, so the table's constraint rejects an overdraft.
+    receivableKobo: sql`case when ${change.forced} then ${shortfall}
+      else least(${ledgerAccounts.receivableKobo}, ${shortfall}) end`,
+  };
 }
 
-const changeAccount = statement((db) => {
-  const netKobo = sql`${ledgerAccounts.netKobo} + ${sql.placeholder('net')}`;
-  const reservedKobo = sql`${ledgerAccounts.reservedKobo} + ${sql.placeholder('reserved')}`;
-  const shortfall = sql`greatest(0, (${reservedKobo}) - (${netKobo}))`;
+/** The query behind `reserve`. Its placeholders are `accountId`, `reserveKobo` and `forced`. */
+export function buildReservation(db: Tx['db']) {
+  const { accountId, reserveKobo, forced } = placeholders('accountId', 'reserveKobo', 'forced');
   return db
     .update(ledgerAccounts)
-    .set({
-      netKobo,
-      reservedKobo,
-      // Unforced, the receivable can only shrink, so the table's constraint refuses an overdraft.
-      receivableKobo: sql`case when ${sql.placeholder('forced')} then ${shortfall}
-        else least(${ledgerAccounts.receivableKobo}, ${shortfall}) end`,
-    })
-    .where(eq(ledgerAccounts.id, sql.placeholder('accountId')))
-    .returning({ netKobo: ledgerAccounts.netKobo, reservedKobo: ledgerAccounts.reservedKobo });
-});
-
-const insertPosting = statement((db) =>
-  db
-    .insert(postings)
-    .values(
-      placeholders(
-        'reference',
-        'reversal',
-        'fromAccountId',
-        'toAccountId',
-        'amountKobo',
-        'postedAt',
-      ),
-    ),
-);
-
-/** Locks accounts by id as it goes, and returns what each then has free. */
-async function apply(tx: Tx, ...changes: Change[]): Promise<Map<string, number>> {
-  const free = new Map<string, number>();
-  for (const change of changes.sort((a, b) => (a.accountId < b.accountId ? -1 : 1))) {
-    // These two keep no running balance, so that no payment ever waits on their lock.
-    if (change.accountId === PLATFORM || change.accountId === OUTSIDE) continue;
-    const [account] = await changeAccount(tx, { ...change });
-    free.set(change.accountId, account!.netKobo - account!.reservedKobo);
-  }
-  return free;
+    .set(buildBalanceChange({ net: sql`0`, reserved: reserveKobo, forced }))
+    .where(and(eq(ledgerAccounts.id, accountId), hasRunningBalance));
 }
 
+const updateReservation = statement(buildReservation);
+
 export async function reserve(tx: Tx, accountId: string, kobo: number, { forced = false } = {}) {
-  await apply(tx, { accountId, net: 0, reserved: kobo, forced });
+  await updateReservation(tx, { accountId, reserveKobo: kobo, forced });
 }
 
 export const unreserve = (tx: Tx, move: Move) => reserve(tx, move.fromAccountId, -move.amountKobo);
 
-/** Moves reserved money, and returns what the receiving account then has free. */
+/** Inserts a posting and updates both accounts, which it locks in id order, in one round trip. */
+const applyPosting = statement((db) => {
+  const posting = {
+    ...placeholders('reference', 'reversal', 'postedAt'),
+    ...placeholders('fromAccountId', 'toAccountId', 'amountKobo'),
+  };
+  const isDebited = eq(ledgerAccounts.id, posting.fromAccountId);
+  const isCredited = eq(ledgerAccounts.id, posting.toAccountId);
+  const selectAmountIf = (condition: SQLWrapper) =>
+    sql`case when ${condition} then ${posting.amountKobo}::bigint else 0 end`;
+  const lockedIds = db
+    .select({ id: ledgerAccounts.id })
+    .from(ledgerAccounts)
+    .where(and(or(isDebited, isCredited), hasRunningBalance))
+    .orderBy(ledgerAccounts.id)
+    .for('no key update');
+
+  return db
+    .with(db.$with('posting').as(db.insert(postings).values(posting)))
+    .update(ledgerAccounts)
+    .set(
+      buildBalanceChange({
+        net: sql`${selectAmountIf(isCredited)} - ${selectAmountIf(isDebited)}`,
+        // A reversal has no reservation behind it.
+        reserved: sql`-${selectAmountIf(sql`${isDebited} and not ${posting.reversal}`)}`,
+        forced: sql`${isDebited} and ${posting.reversal}`,
+      }),
+    )
+    .where(sql`${ledgerAccounts.id} = any(array${lockedIds})`)
+    .returning({
+      id: ledgerAccounts.id,
+      freeKobo: sql`${ledgerAccounts.netKobo} - ${ledgerAccounts.reservedKobo}`.mapWith(Number),
+    });
+});
+
+/** Moves reserved money, and returns the unreserved balance of the credited account. */
 export async function post(tx: Tx, move: Move): Promise<number> {
-  const { fromAccountId, toAccountId, amountKobo } = move;
-  await insertPosting(tx, { ...move, reversal: false, postedAt: tx.clock.now() });
-  const free = await apply(
-    tx,
-    { accountId: fromAccountId, net: -amountKobo, reserved: -amountKobo, forced: false },
-    { accountId: toAccountId, net: amountKobo, reserved: 0, forced: false },
-  );
-  return free.get(toAccountId) ?? 0;
+  const accounts = await applyPosting(tx, { ...move, reversal: false, postedAt: tx.clock.now() });
+  return accounts.find(({ id }) => id === move.toAccountId)?.freeKobo ?? 0;
 }
 
-/** Takes a posted move back, whether or not its receiver still has the money. */
+/** Posts the opposite of `move`, whether or not its receiver still has the money. */
 export async function postReversal(tx: Tx, move: Move) {
-  const { fromAccountId: toAccountId, toAccountId: fromAccountId, amountKobo } = move;
-  await insertPosting(tx, {
+  await applyPosting(tx, {
     ...move,
-    fromAccountId,
-    toAccountId,
+    fromAccountId: move.toAccountId,
+    toAccountId: move.fromAccountId,
     reversal: true,
     postedAt: tx.clock.now(),
   });
-  await apply(
-    tx,
-    { accountId: fromAccountId, net: -amountKobo, reserved: 0, forced: true },
-    { accountId: toAccountId, net: amountKobo, reserved: 0, forced: false },
-  );
 }

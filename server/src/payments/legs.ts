@@ -1,8 +1,9 @@
 import { after, HOUR_MS, SECOND_MS } from '@zagaye/contract';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { PLATFORM } from '../ledger/accounts';
 import { reserve } from '../ledger/book';
 import type { Tx } from '../platform/context';
-import { placeholders, statement } from '../platform/database';
+import { statement } from '../platform/database';
 import { newReference } from '../platform/reference';
 import { wake } from '../platform/sweeps';
 import { type Leg, legs, type PaymentRow } from './tables';
@@ -13,27 +14,19 @@ const FIRST_RETRY_MS = 30 * SECOND_MS;
 
 export type Route = Pick<Leg, 'fromAccountId' | 'toAccountId'>;
 
-export const insertLeg = statement((db) =>
-  db
-    .insert(legs)
-    .values(
-      placeholders(
-        'reference',
-        'paymentId',
-        'role',
-        'fromAccountId',
-        'toAccountId',
-        'amountKobo',
-        'state',
-        'tries',
-        'refusals',
-        'nextTryAt',
-      ),
-    ),
-);
+/** Inserts the `Leg` objects in the JSON array of the `legsJson` placeholder. */
+export function buildLegsInsert(db: Tx['db']) {
+  const fields = Object.entries(getTableColumns(legs)).map(
+    ([key, column]) => `"${key}" ${column.getSQLType()}`,
+  );
+  const rows = sql`json_to_recordset(${sql.placeholder('legsJson')})`;
+  return db.insert(legs).select(sql`select * from ${rows} as leg(${sql.raw(fields.join())})`);
+}
+
+const insertLegs = statement(buildLegsInsert);
 
 /** Which way the fee moves when the payment succeeds. */
-export const feeRoute = (payment: PaymentRow): Route =>
+export const feeRoute = (payment: Route & Pick<PaymentRow, 'refundOf'>): Route =>
   payment.refundOf
     ? { fromAccountId: PLATFORM, toAccountId: payment.toAccountId }
     : { fromAccountId: payment.fromAccountId, toAccountId: PLATFORM };
@@ -53,7 +46,7 @@ export async function queueOwedLeg(
     nextTryAt: after(tx.clock.now(), waitMs),
   };
   await reserve(tx, leg.fromAccountId, leg.amountKobo, { forced: true });
-  await insertLeg(tx, leg);
+  await insertLegs(tx, { legsJson: JSON.stringify([leg]) });
   wake(tx, SEND_LEGS, leg.nextTryAt);
   return leg.reference;
 }

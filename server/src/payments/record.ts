@@ -1,12 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { after, SECOND_MS } from '@zagaye/contract';
-import { reserve } from '../ledger/book';
+import { buildReservation } from '../ledger/book';
 import type { Tx } from '../platform/context';
 import { placeholders, statement } from '../platform/database';
 import { newReference } from '../platform/reference';
-import { feeRoute, insertLeg } from './legs';
+import { buildLegsInsert, feeRoute } from './legs';
 import { debitOf } from './present';
 import type { Purpose } from './purpose';
-import { type Leg, payments } from './tables';
+import { type Leg, type PaymentRow, payments } from './tables';
 
 /** Longer than any call to the partner, so recovery leaves a leg alone while its request waits. */
 export const CALL_LEASE_MS = 10 * SECOND_MS;
@@ -27,12 +28,17 @@ const UNSET = {
   note: null,
 };
 
+// One round trip, because the caller holds the locks of the wallets and of the purpose's row.
 const insertPayment = statement((db) =>
   db
+    .with(
+      db.$with('inserted_legs').as(buildLegsInsert(db)),
+      db.$with('reservation').as(buildReservation(db)),
+    )
     .insert(payments)
     .values({
       state: 'processing',
-      ...placeholders('purpose', 'handler', 'startedBy', 'scopedKey', 'fingerprint', 'slot'),
+      ...placeholders('id', 'purpose', 'handler', 'startedBy', 'scopedKey', 'fingerprint', 'slot'),
       ...placeholders('fromUserId', 'fromAccountId', 'fromLabel', 'senderName'),
       ...placeholders('toUserId', 'toAccountId', 'toLabel', 'recipientName'),
       ...placeholders('amountKobo', 'feeKobo', 'refundOf', 'correctionOf', 'providerRef'),
@@ -41,27 +47,10 @@ const insertPayment = statement((db) =>
     .returning(),
 );
 
-/**
- * Inserts a payment with its legs and reserves its money. `forced` is for money that is owed or
- * already gone, where a short account gets a receivable.
- */
-export async function recordPayment(
-  tx: Tx,
-  purpose: Purpose,
-  draft: Draft,
-  { forced = false, providerRef = newReference() } = {},
-) {
-  const now = tx.clock.now();
-  const [inserted] = await insertPayment(tx, {
-    ...UNSET,
-    ...draft,
-    providerRef,
-    purpose: purpose.shownAs,
-    handler: purpose.name,
-    createdAt: now,
-  });
-  const payment = inserted!;
-
+/** Returns the main leg, followed by the fee leg if there is one. */
+function createLegs(
+  payment: Draft & Pick<PaymentRow, 'id' | 'providerRef' | 'refundOf' | 'createdAt'>,
+): [Leg, ...Leg[]] {
   const sentByCaller = payment.startedBy !== 'server';
   const main: Leg = {
     reference: payment.providerRef,
@@ -73,25 +62,50 @@ export async function recordPayment(
     state: 'sending',
     tries: sentByCaller ? 1 : 0,
     refusals: 0,
-    nextTryAt: sentByCaller ? after(now, CALL_LEASE_MS) : now,
+    nextTryAt: after(payment.createdAt, sentByCaller ? CALL_LEASE_MS : 0),
   };
-  await insertLeg(tx, main);
-
   // The fee on money from another bank is the partner's, and never reaches our accounts.
-  if (payment.feeKobo > 0 && payment.startedBy !== 'partner') {
-    const fee: Leg = {
-      ...main,
-      ...feeRoute(payment),
-      reference: newReference(),
-      role: 'fee',
-      amountKobo: payment.feeKobo,
-      state: 'waiting',
-      tries: 0,
-      nextTryAt: now,
-    };
-    await insertLeg(tx, fee);
-  }
+  if (payment.feeKobo === 0 || payment.startedBy === 'partner') return [main];
 
-  await reserve(tx, payment.fromAccountId, debitOf(payment), { forced });
-  return { payment, main };
+  const fee: Leg = {
+    ...main,
+    ...feeRoute(payment),
+    reference: newReference(),
+    role: 'fee',
+    amountKobo: payment.feeKobo,
+    state: 'waiting',
+    tries: 0,
+    nextTryAt: payment.createdAt,
+  };
+  return [main, fee];
+}
+
+/**
+ * Inserts a payment with its legs and reserves its money. `forced` is for money that is owed or
+ * already gone, where a short account gets a receivable.
+ */
+export async function recordPayment(
+  tx: Tx,
+  purpose: Purpose,
+  draft: Draft,
+  { forced = false, providerRef = newReference() } = {},
+) {
+  const values = {
+    ...UNSET,
+    ...draft,
+    id: randomUUID(),
+    providerRef,
+    purpose: purpose.shownAs,
+    handler: purpose.name,
+    createdAt: tx.clock.now(),
+  };
+  const legs = createLegs(values);
+  const [payment] = await insertPayment(tx, {
+    ...values,
+    legsJson: JSON.stringify(legs),
+    accountId: values.fromAccountId,
+    reserveKobo: debitOf(values),
+    forced,
+  });
+  return { payment: payment!, main: legs[0] };
 }

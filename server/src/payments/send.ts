@@ -1,5 +1,5 @@
 import { BankAccount } from '@zagaye/contract';
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { OUTSIDE, PLATFORM } from '../ledger/accounts';
 import { ledgerAccounts } from '../ledger/tables';
 import type { Context } from '../platform/context';
@@ -11,7 +11,12 @@ const selectPartnerRefs = statement((db) =>
   db
     .select({ id: ledgerAccounts.id, partnerRef: ledgerAccounts.partnerRef })
     .from(ledgerAccounts)
-    .where(sql`${ledgerAccounts.id} = any(${sql.placeholder('ids')})`),
+    .where(
+      inArray(ledgerAccounts.id, [
+        sql.placeholder('fromAccountId'),
+        sql.placeholder('toAccountId'),
+      ]),
+    ),
 );
 
 /** Asks the partner to carry out a leg. Call it with no transaction open. */
@@ -20,7 +25,7 @@ export async function sendLeg(
   leg: Leg,
   payment: Pick<PaymentRow, 'recipient' | 'description'>,
 ): Promise<TransferStatus> {
-  const accounts = await selectPartnerRefs(ctx, { ids: [leg.fromAccountId, leg.toAccountId] });
+  const accounts = await selectPartnerRefs(ctx, leg);
   const refOf = (accountId: string) =>
     accountId === PLATFORM
       ? ctx.partner.platformAccountRef
