@@ -7,18 +7,18 @@ import { emitToUsers } from '../platform/realtime';
 import { given, inRound } from './access';
 import { type CellRow, circleMembers, type CircleRow, circles, contributions } from './tables';
 
-/** `alongside` rides in the same statement, which saves a round trip under the circle's lock. */
-function bumpVersion(db: Context['db'], ...alongside: WithSubquery[]) {
+/** `ctes` run in the same statement, which saves a round trip under the circle's lock. */
+function bumpVersion(db: Context['db'], ...ctes: WithSubquery[]) {
   const memberIds = db
-    .select({ userId: circleMembers.userId })
+    .select({ ids: sql`json_agg(${circleMembers.userId})` })
     .from(circleMembers)
     .where(eq(circleMembers.circleId, given.circleId));
   return db
-    .with(...alongside)
+    .with(...ctes)
     .update(circles)
     .set({ version: sql`${circles.version} + 1` })
     .where(eq(circles.id, given.circleId))
-    .returning({ version: circles.version, memberIds: sql<string[]>`array${memberIds}` });
+    .returning({ version: circles.version, memberIds: sql<string[]>`${memberIds}` });
 }
 
 const bump = statement((db) => bumpVersion(db));

@@ -7,7 +7,7 @@ import {
   takesContributions,
   unpaidLook,
 } from '@zagaye/contract';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, min } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { postLine } from '../chat/cards';
 import { openPot } from '../ledger/pots';
@@ -24,8 +24,17 @@ import { releaseRound } from './release';
 import { type CellRow, circleRounds, type CircleRow, contributions } from './tables';
 import { selectTally } from './tally';
 
-const selectOldestUnpaid = statement((db) =>
-  db
+// Not `limit(1)`: Drizzle binds the limit, and PostgreSQL then plans the query on every call.
+const selectOldestUnpaid = statement((db) => {
+  const isOwnCell = and(
+    eq(contributions.userId, given.userId),
+    eq(contributions.circleId, given.circleId),
+  );
+  const oldestRound = db
+    .select({ round: min(contributions.round) })
+    .from(contributions)
+    .where(and(isOwnCell, isNull(contributions.paidAt)));
+  return db
     .select({
       round: circleRounds,
       paymentId: contributions.paymentId,
@@ -34,16 +43,8 @@ const selectOldestUnpaid = statement((db) =>
     .from(contributions)
     .innerJoin(circleRounds, inRound(circleRounds, contributions))
     .innerJoin(users, eq(users.id, circleRounds.collectorId))
-    .where(
-      and(
-        eq(contributions.userId, given.userId),
-        eq(contributions.circleId, given.circleId),
-        isNull(contributions.paidAt),
-      ),
-    )
-    .orderBy(contributions.round)
-    .limit(1),
-);
+    .where(and(isOwnCell, eq(contributions.round, oldestRound)));
+});
 
 const selectTalliedRound = statement((db) => {
   const tally = selectTally(db, given).as('tally');

@@ -4,7 +4,7 @@ import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
 import { notices } from './tables';
 
-export const presentNotice = (notice: typeof notices.$inferSelect): Notice => ({
+export const presentNotice = (notice: Pick<typeof notices.$inferSelect, keyof Notice>): Notice => ({
   id: notice.id,
   title: notice.title,
   body: notice.body,
