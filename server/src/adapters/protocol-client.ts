@@ -1,3 +1,6 @@
+import http from 'node:http';
+import https from 'node:https';
+import { text } from 'node:stream/consumers';
 import { z } from 'zod';
 
 export interface ServiceAddress {
@@ -8,7 +11,15 @@ export interface ServiceAddress {
 const CALL_TIMEOUT_MS = 8_000;
 const PROBE_TIMEOUT_MS = 2_000;
 
-/** Calls a service that speaks our protocol. Node's fetch keeps the connections alive. */
+/** Not `fetch`, whose web streams take several times the CPU time. It follows no redirect. */
+function sendRequest(url: URL, options: http.RequestOptions, body?: string) {
+  const { request } = url.protocol === 'https:' ? https : http;
+  return new Promise<http.IncomingMessage>((resolve, reject) => {
+    request(url, options, resolve).on('error', reject).end(body);
+  });
+}
+
+/** Calls a service that implements our protocol. Node's global agents keep connections alive. */
 export function createProtocolClient({ url, apiKey }: ServiceAddress) {
   const base = url.replace(/\/+$/, '');
   const headers = { authorization: `Bearer ${apiKey}`, 'content-type': 'application/json' };
@@ -23,17 +34,15 @@ export function createProtocolClient({ url, apiKey }: ServiceAddress) {
     timeoutMs = CALL_TIMEOUT_MS,
   ): Promise<Reply> {
     try {
-      const response = await fetch(base + path, {
-        method: body ? 'POST' : 'GET',
-        headers,
-        body: body && JSON.stringify(body),
-        redirect: 'error',
-        signal: AbortSignal.timeout(timeoutMs),
-      });
-      const text = await response.text();
-      if (!response.ok) throw new Error(`${path} answered ${response.status}`);
+      const response = await sendRequest(
+        new URL(base + path),
+        { method: body ? 'POST' : 'GET', headers, signal: AbortSignal.timeout(timeoutMs) },
+        body && JSON.stringify(body),
+      );
+      const content = await text(response);
+      if (response.statusCode! >= 300) throw new Error(`${path} returned ${response.statusCode}`);
       lastCallFailed = false;
-      return reply.parse(JSON.parse(text));
+      return reply.parse(JSON.parse(content));
     } catch (error) {
       lastCallFailed = true;
       throw error;
