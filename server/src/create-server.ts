@@ -22,7 +22,7 @@ export interface ServerOptions extends Ports {
   log: Logger;
   /** How many proxies stand between a phone and this process. */
   trustedProxies?: number;
-  /** Database connections for requests. Background work has a few more of its own. */
+  /** The size of the connection pool for requests. Sockets get half as many again. */
   connections?: number;
 }
 
@@ -41,6 +41,8 @@ export async function createServer({
 }: ServerOptions) {
   const { log, clock } = given;
   const pool = createPool(databaseUrl, log, connections);
+  // A separate pool, so that messages never queue behind payments that are waiting for a row lock.
+  const socketPool = createPool(databaseUrl, log, Math.ceil(connections / 2));
   const backgroundPool = createPool(databaseUrl, log, BACKGROUND_CONNECTIONS);
   await migrateDatabase(pool, migrationsFolder, () => migrateSweepQueue(backgroundPool, log));
 
@@ -49,25 +51,26 @@ export async function createServer({
   const inFlight = trackInFlightWork(http);
   const db = databaseOn(pool);
   const runningEffects = new Set<Promise<unknown>>();
+  function runEffect(effect: () => unknown) {
+    const running = (async () => effect())()
+      .catch((err) => log.warn({ err }, 'a step after a commit failed'))
+      .finally(() => runningEffects.delete(running));
+    runningEffects.add(running);
+  }
   const ctx: Context = {
     ...given,
     db,
     pool,
-    io: createSocketServer(http, backgroundPool, log),
+    io: createSocketServer(http, { pool: backgroundPool, log, afterCommit: runEffect }),
     limiter: createLimiter(pool),
     queueSweep: createSweepQueue(db, clock),
     trackTask: inFlight.trackTask,
-    afterCommit(effect) {
-      const running = (async () => effect())()
-        .catch((err) => log.warn({ err }, 'a step after a commit failed'))
-        .finally(() => runningEffects.delete(running));
-      runningEffects.add(running);
-    },
+    afterCommit: runEffect,
   };
 
   const areas = assembleAreas();
   serveHttp(app, ctx, areas, authenticate);
-  serveSockets(ctx, areas, authenticate);
+  serveSockets({ ...ctx, pool: socketPool, db: databaseOn(socketPool) }, areas, authenticate);
   const sweeper = createSweeper(ctx, [
     ...areas.flatMap((area) => area.sweeps ?? []),
     dailyAudit(areas),
@@ -97,7 +100,7 @@ export async function createServer({
       http.close();
       await Promise.all([ctx.io.close(), inFlight.drain(), Promise.resolve(stopSweeping?.())]);
       await Promise.all(runningEffects);
-      await Promise.all([pool.end(), backgroundPool.end()]);
+      await Promise.all([pool.end(), socketPool.end(), backgroundPool.end()]);
     },
   };
 }

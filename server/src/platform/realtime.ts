@@ -1,13 +1,11 @@
 import type { Server as HttpServer } from 'node:http';
 import { LIMITS, type ServerEvents } from '@zagaye/contract';
-import type { Pool } from 'pg';
-import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 import type { Area } from './area';
 import type { Authenticate, Context, SocketServer } from './context';
 import { admit } from './endpoint';
 import { toApiError } from './refusal';
-import { createRelay } from './relay';
+import { createRelay, type RelayContext } from './relay';
 
 // Above the message limit, so that a handler can acknowledge an oversized message with an error.
 // A larger frame closes the connection with status 1009.
@@ -17,13 +15,13 @@ export const userChannel = (userId: string) => `user:${userId}`;
 export const sessionChannel = (sessionId: string) => `session:${sessionId}`;
 
 /** WebSocket only, so that a load balancer needs no sticky sessions. */
-export function createSocketServer(http: HttpServer, pool: Pool, log: Logger): SocketServer {
+export function createSocketServer(http: HttpServer, relayContext: RelayContext): SocketServer {
   const io: SocketServer = new Server(http, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_FRAME_BYTES,
     // They may have missed a payment or their own removal. Each connects again and catches up.
-    adapter: createRelay(pool, log, () => {
+    adapter: createRelay(relayContext, () => {
       for (const socket of io.sockets.sockets.values()) socket.conn.close();
     }),
   });

@@ -1,14 +1,22 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { getTableName } from 'drizzle-orm';
 import type { Pool, PoolClient } from 'pg';
-import type { Logger } from 'pino';
+import type { Context } from './context';
+import { createNotifyQueue } from './notify-queue';
 import { socketAttachments } from './tables';
 
+export type RelayContext = Pick<Context, 'pool' | 'log' | 'afterCommit'>;
+
+// The statement that the adapter runs for each event.
+const NOTIFY_STATEMENT = 'SELECT pg_notify($1, $2)';
+
 /**
- * Carries events between server processes. Whatever is sent while its listening connection is
- * down is lost, so `onGap` is called each time that it gets a new one.
+ * Relays events between server processes. Events published while its LISTEN connection is down
+ * are lost, so `onGap` is called after each reconnection.
  */
-export function createRelay(pool: Pool, log: Logger, onGap: () => void) {
+export function createRelay({ pool, log, afterCommit }: RelayContext, onGap: () => void) {
+  const logError = (err: unknown) => log.warn({ err }, 'could not relay an event');
+  const enqueueNotification = createNotifyQueue(pool, logError);
   let hasListener = false;
   let hadListener = false;
 
@@ -30,8 +38,14 @@ export function createRelay(pool: Pool, log: Logger, onGap: () => void) {
     return client;
   }
 
-  return createAdapter({ connect, query: pool.query.bind(pool) } as Pool, {
+  // The adapter waits for its NOTIFY before it emits to local sockets, so that is only queued.
+  async function runQuery(text: string, values: [string, string]) {
+    if (text !== NOTIFY_STATEMENT) return pool.query(text, values);
+    afterCommit(() => enqueueNotification(...values));
+  }
+
+  return createAdapter({ connect, query: runQuery } as Pool, {
     tableName: getTableName(socketAttachments),
-    errorHandler: (err) => log.warn({ err }, 'could not relay an event'),
+    errorHandler: logError,
   });
 }
