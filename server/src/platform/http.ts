@@ -22,6 +22,7 @@ const securityHeaders = [
   }),
   helmet.strictTransportSecurity(),
   helmet.xContentTypeOptions(),
+  helmet.xPoweredBy(),
 ];
 
 const logRequests = (ctx: Context) =>

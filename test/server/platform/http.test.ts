@@ -30,6 +30,7 @@ it('sends the security headers of an API', async () => {
     'strict-transport-security': 'max-age=31536000; includeSubDomains',
     'x-content-type-options': 'nosniff',
   });
+  expect(headers.has('x-powered-by')).toBe(false);
 });
 
 it.each([
