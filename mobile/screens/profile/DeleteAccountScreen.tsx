@@ -23,6 +23,7 @@ const CONSEQUENCES: Point[] = [
     name: 'receipt-outline',
     text: 'Payment records are kept with your legal name, as the law requires.',
   },
+  { name: 'flag-outline', text: 'Any reports about you are kept for 90 days.' },
 ];
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
