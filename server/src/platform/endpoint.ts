@@ -43,6 +43,10 @@ export async function admit(
   return caller;
 }
 
+/** Makes `?state=` equivalent to a query without `state`. */
+const omitEmptyValues = (query: Request['query']) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 function parseInput<R extends Route>(route: R, pathParameters: unknown, input: unknown) {
   const params = route.params?.safeParse(pathParameters);
   if (params?.error) throw notFound('page');
@@ -63,7 +67,8 @@ export function endpoint<R extends Route>(
       const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
       const caller =
         route.access === 'public' ? null : await admit(ctx, authenticate, token, route.access);
-      const rawInput: unknown = route.method === 'GET' ? request.query : (request.body ?? {});
+      const rawInput: unknown =
+        route.method === 'GET' ? omitEmptyValues(request.query) : (request.body ?? {});
       return handle(ctx, {
         ...caller,
         input: parseInput(route, request.params, rawInput),
