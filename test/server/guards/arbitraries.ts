@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-/** For a longer search: `FUZZ_SEED=7 FUZZ_RUNS=500 npm run test:server -- bad-input`. */
+/** `numRuns` applies to each field of each request. */
 export const FUZZ_OPTIONS = {
   seed: Number(process.env.FUZZ_SEED ?? 2030),
   numRuns: Number(process.env.FUZZ_RUNS ?? 12),

@@ -32,6 +32,14 @@ function sendUnchecked(caller, route, input, { rawQuery, rawBody } = {}) {
   });
 }
 
+/** Replaces an unmutated key, whose repeat would return the first record and skip the handler. */
+function renewKeys(mutated, valid) {
+  const field = ['clientId', 'idempotencyKey'].find(
+    (key) => key in valid && mutated?.[key] === valid[key],
+  );
+  return field ? { ...mutated, [field]: randomUUID() } : mutated;
+}
+
 function expectValidResponse(route, { status, body, error }) {
   expect(status, error?.message).toBeLessThan(500);
   if (status >= 400) expect(error, `the error body of a ${status}`).toBeDefined();
@@ -61,7 +69,10 @@ test.for(routeCases)(
       const request =
         route.method === 'GET' || index === 0 ? { caller, input } : await prepareRequest(scenario);
       await assertForAll(listFieldMutations(request.input, knownIds)[index], async (mutated) =>
-        expectValidResponse(route, await sendUnchecked(request.caller, route, mutated)),
+        expectValidResponse(
+          route,
+          await sendUnchecked(request.caller, route, renewKeys(mutated, request.input)),
+        ),
       );
     }
     for (const malformed of MALFORMED_REQUESTS) {
@@ -121,10 +132,10 @@ describe('the socket', () => {
 
       for (const mutation of [anyValue, ...listFieldMutations(valid, [shop.id])]) {
         await assertForAll(mutation, async (mutated) => {
-          // A repeated clientId would return the first message and skip the insert.
-          const payload =
-            mutated?.clientId === valid.clientId ? { ...mutated, clientId: randomUUID() } : mutated;
-          const { message, error } = await io.emitWithAck('message:send', payload);
+          const { message, error } = await io.emitWithAck(
+            'message:send',
+            renewKeys(mutated, valid),
+          );
           if (error) expect(ApiError.parse(error).code).not.toBe('server_error');
           else Message.parse(message);
         });

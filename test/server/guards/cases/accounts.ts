@@ -28,7 +28,13 @@ export const accountCases = {
   signOut: [expectForNewUser('ok'), withNewUser()],
   revalidate: [
     ANY_USER,
-    ({ owner }) => [owner, { replies: [{ path: '/me', digest: '0123456789abcdef' }] }],
+    ({ owner, group }) => {
+      const input = { id: group.id, limit: 1 };
+      return [
+        owner,
+        { replies: [{ path: routes.listMessages.path, input, digest: '0123456789abcdef' }] },
+      ];
+    },
   ],
   getMe: [ANY_USER, ({ owner }) => [owner]],
   updateMe: [
