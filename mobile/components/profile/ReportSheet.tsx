@@ -1,6 +1,8 @@
 import { routes, type ReportReason, type ReportSubject } from '@zagaye/contract';
+import { useWatch } from 'react-hook-form';
 import { Sheet } from '@/components/shared';
 import { Banner, Button, FormChoiceGroup, FormTextField, useToast } from '@/components/ui';
+import { useGuardedClose } from '@/hooks/forms';
 import { useServerForm } from '@/hooks/profile/useServerForm';
 import { useReportMutation } from '@/store/profile/api';
 
@@ -38,11 +40,13 @@ function OpenReport({ subject, onClose }: ReportSheetProps & { subject: ReportSu
     onClose();
     toast.success('Report sent. Thank you.');
   });
+  const details = useWatch({ control: form.control, name: 'details' });
+  const requestClose = useGuardedClose(Boolean(details), onClose);
 
   return (
     <Sheet
       visible
-      onClose={onClose}
+      onClose={requestClose}
       title={TITLES[subject.kind]}
       subtitle="They won’t be told who reported them."
       footer={<Button {...form.button('Send report')} />}

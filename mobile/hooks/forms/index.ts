@@ -1,2 +1,2 @@
-export { useDiscardGuard } from './useDiscardGuard';
+export { useDiscardGuard, useGuardedClose } from './useDiscardGuard';
 export { useSearch } from './useSearch';

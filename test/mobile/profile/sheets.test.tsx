@@ -51,3 +51,31 @@ test('a report needs a reason, and keeps its details when it fails to send', asy
   ]);
   expect(onClose).toHaveBeenCalled();
 });
+
+describe('closing a report', () => {
+  async function closeReport(details: string) {
+    const onClose = jest.fn();
+    const subject = { kind: 'shop', id: randomUUID() } as const;
+    await renderPart(createPhone(), <ReportSheet subject={subject} onClose={onClose} />);
+    await type('Details (optional)', details);
+    await press('Close');
+    return onClose;
+  }
+
+  test('needs no confirmation when no details were typed', async () => {
+    expect(await closeReport('')).toHaveBeenCalled();
+  });
+
+  test('keeps typed details after "Keep editing"', async () => {
+    const onClose = await closeReport('Never delivered');
+    await press('Keep editing');
+    expect(onClose).not.toHaveBeenCalled();
+    expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('Never delivered');
+  });
+
+  test('closes after "Discard"', async () => {
+    const onClose = await closeReport('Never delivered');
+    await press('Discard');
+    expect(onClose).toHaveBeenCalled();
+  });
+});

@@ -1,8 +1,9 @@
 import type { Order } from '@zagaye/contract';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { Sheet, useConfirm } from '@/components/shared';
+import { Sheet } from '@/components/shared';
 import { Banner, Button } from '@/components/ui';
+import { useGuardedClose } from '@/hooks/forms';
 import type { useServerForm } from '@/hooks/profile/useServerForm';
 
 export interface OrderSheetProps {
@@ -28,24 +29,14 @@ export function FormSheet<Typed extends FieldValues, Checked>({
   onClose,
   ...sheet
 }: FormSheetProps<Typed, Checked>) {
-  const confirm = useConfirm();
   const { isDirty } = useFormState({ control: form.control });
-
-  async function close() {
-    const question = {
-      title: 'Discard what you typed?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    };
-    if (!isDirty || (await confirm(question))) onClose();
-  }
+  const requestClose = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet
       {...sheet}
       visible
-      onClose={close}
+      onClose={requestClose}
       footer={
         <>
           {form.problem ? <Banner tone="late" message={form.problem} /> : null}
