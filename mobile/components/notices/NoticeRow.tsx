@@ -34,8 +34,12 @@ export function NoticeRow({ notice, now, onPress }: NoticeRowProps) {
         tone={notice.read ? 'neutral' : 'accent'}
       />
       <Stack fill gap="xxs">
-        <Text variant="headline">{notice.title}</Text>
-        <Text variant="subhead">{notice.body}</Text>
+        <Text variant="subhead" weight="semibold">
+          {notice.title}
+        </Text>
+        <Text variant="subhead" tone="secondary">
+          {notice.body}
+        </Text>
         <Row gap="sm">
           <Text variant="caption" tone="secondary">
             {formatRelativeDay(notice.createdAt, now)}, {formatTime(notice.createdAt)}

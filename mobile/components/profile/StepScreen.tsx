@@ -1,5 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner, Header, Screen, Stack, StepMarker, Text } from '@/components/ui';
+import { useStyles, type Theme } from '@/theme';
 
 export interface StepScreenProps extends PropsWithChildren {
   /** The name of the whole task, in the header. */
@@ -14,7 +16,7 @@ export interface StepScreenProps extends PropsWithChildren {
   onBack?: (() => void) | null;
   /** A failure that belongs to no field. It stands by the button, so no keyboard hides it. */
   problem?: string;
-  /** A PIN pad, which sinks to where thumbs are. */
+  /** A PIN pad, aligned to the bottom of the screen. */
   keypad?: ReactNode;
   /** The step's buttons, which ride above the keyboard. */
   footer?: ReactNode;
@@ -32,6 +34,7 @@ export function StepScreen({
   footer,
   children,
 }: StepScreenProps) {
+  const styles = useStyles(createStyles);
   return (
     <Screen
       scroll
@@ -46,7 +49,7 @@ export function StepScreen({
       }
     >
       {progress && <StepMarker {...progress} />}
-      <Stack gap="xs">
+      <Stack gap="xs" style={styles.intro}>
         {heading ? (
           <Text role="heading" aria-level={2} variant="largeTitle">
             {heading}
@@ -66,3 +69,6 @@ export function StepScreen({
     </Screen>
   );
 }
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({ intro: { paddingVertical: spacing.sm } });

@@ -1,11 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStyles, type Theme, type Tone } from '@/theme';
 import { Text } from './Text';
+
+/** Fits a one-word label such as "Reference" at a font scale of 1. */
+const MIN_LABEL_WIDTH = 80;
 
 interface DetailRowProps {
   /** What the value is, on the left. */
   label: string;
-  /** On the right. The label wraps first, so that an amount stays whole. */
+  /** On the right. The label wraps first; a value that still does not fit moves to its own line. */
   value: string;
   /** The colour of the value. */
   tone?: Tone;
@@ -15,10 +18,15 @@ interface DetailRowProps {
 
 export function DetailRow({ label, value, tone, strong }: DetailRowProps) {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const variant = strong ? 'headline' : 'subhead';
   return (
     <View accessible style={styles.row}>
-      <Text variant={variant} tone={strong ? 'text' : 'secondary'} style={styles.label}>
+      <Text
+        variant={variant}
+        tone={strong ? 'text' : 'secondary'}
+        style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
+      >
         {label}
       </Text>
       <Text variant={variant} weight="semibold" tone={tone} align="right" style={styles.value}>
@@ -30,7 +38,12 @@ export function DetailRow({ label, value, tone, strong }: DetailRowProps) {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', gap: spacing.md },
-    label: { flex: 1 },
-    value: { maxWidth: '65%' },
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
+      columnGap: spacing.md,
+    },
+    label: { flexGrow: 1, flexShrink: 1 },
+    value: { flexShrink: 1 },
   });

@@ -28,6 +28,7 @@ const createStyles = ({ colors, spacing }: Theme) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.sm,
+      marginBottom: spacing.xs,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.xs,
       backgroundColor: colors.dueTint,

@@ -37,19 +37,22 @@ export function Screen({
   contentStyle,
   children,
 }: ScreenProps) {
-  const { colors, sizes } = useTheme();
+  const { colors, sizes, spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = scroll && contentHeight > viewportHeight + spacing.lg;
   // A tab bar already stands between its screens and the home bar.
   const tabBarHeight = use(BottomTabBarHeightContext);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
 
   const content = <InsideGutter value={padded}>{children}</InsideGutter>;
   const layout = [padded && styles.padded, contentStyle];
-  const foot = footer ? (
+  const footerView = footer ? (
     <View
-      style={styles.footer}
+      style={[styles.footer, isOverflowing && styles.footerDivider]}
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
       {footer}
@@ -65,6 +68,8 @@ export function Screen({
             bottomOffset={footerHeight + sizes.control}
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
+            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             refreshControl={
               onRefresh && (
                 <RefreshControl
@@ -81,20 +86,20 @@ export function Screen({
             {content}
           </KeyboardAwareScrollView>
           <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
-            {foot}
+            {footerView}
           </KeyboardStickyView>
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={[styles.fill, layout]}>{content}</View>
-          {foot}
+          {footerView}
         </KeyboardAvoidingView>
       )}
     </View>
   );
 }
 
-const createStyles = ({ colors, spacing }: Theme) =>
+const createStyles = ({ colors, sizes, spacing }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.page },
     fill: { flex: 1 },
@@ -105,6 +110,9 @@ const createStyles = ({ colors, spacing }: Theme) =>
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.sm,
       paddingBottom: spacing.md,
+      borderTopWidth: sizes.border,
+      borderTopColor: colors.page,
       backgroundColor: colors.page,
     },
+    footerDivider: { borderTopColor: colors.line },
   });

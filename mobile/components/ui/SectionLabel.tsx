@@ -16,11 +16,11 @@ interface SectionLabelProps {
 export function SectionLabel({ label, action }: SectionLabelProps) {
   const styles = useStyles(createStyles);
   return (
-    <View style={[styles.row, useBleed()]}>
+    <View style={[styles.row, action && styles.rowWithAction, useBleed()]}>
       <Text role="heading" aria-level={2} variant="overline" tone="secondary" style={styles.label}>
         {label}
       </Text>
-      {action && <TextLink {...action} />}
+      {action && <TextLink {...action} style={styles.action} />}
     </View>
   );
 }
@@ -33,5 +33,8 @@ const createStyles = ({ spacing }: Theme) =>
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.sm,
     },
+    // The link's 44-point touch target already provides the spacing.
+    rowWithAction: { paddingTop: 0, marginBottom: -spacing.sm },
     label: { flex: 1 },
+    action: { alignItems: 'flex-end' },
   });

@@ -19,19 +19,19 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const confirm = useConfirm();
   const [renaming, setRenaming] = useState(false);
 
-  const leadsTo = (screen: keyof ProfileParams | 'BlockedPeople') => ({
+  const getLinkProps = (screen: keyof ProfileParams | 'BlockedPeople') => ({
     chevron: true,
     onPress: () => navigation.navigate(screen),
   });
 
-  async function askToSignOut() {
-    const agreed = await confirm({
+  async function confirmSignOut() {
+    const isConfirmed = await confirm({
       title: 'Sign out?',
       message:
         'Your chats and money stay in your account. Messages still waiting to send will be lost.',
       confirmLabel: 'Sign out',
     });
-    if (agreed) dispatch(signOut());
+    if (isConfirmed) dispatch(signOut());
   }
 
   return (
@@ -62,6 +62,14 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         />
       ) : null}
 
+      {me.tier === 0 && (
+        <Banner
+          icon="shield-checkmark-outline"
+          message="Verify your BVN to send and receive money."
+          action={{ label: 'Verify now', onPress: () => navigation.navigate('Verification') }}
+        />
+      )}
+
       <ActionGroup>
         <ActionRow
           label="Edit name"
@@ -73,28 +81,32 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           label="Verification"
           icon="shield-checkmark-outline"
           value={me.tier === 0 ? 'Not verified' : `Tier ${me.tier}`}
-          {...leadsTo('Verification')}
+          {...getLinkProps('Verification')}
         />
-        <ActionRow label="Fees and limits" icon="receipt-outline" {...leadsTo('FeesAndLimits')} />
+        <ActionRow
+          label="Fees and limits"
+          icon="receipt-outline"
+          {...getLinkProps('FeesAndLimits')}
+        />
       </ActionGroup>
       <ActionGroup>
-        <ActionRow label="Change PIN" icon="keypad-outline" {...leadsTo('ChangePin')} />
-        <ActionRow label="Change number" icon="call-outline" {...leadsTo('ChangeNumber')} />
+        <ActionRow label="Change PIN" icon="keypad-outline" {...getLinkProps('ChangePin')} />
+        <ActionRow label="Change number" icon="call-outline" {...getLinkProps('ChangeNumber')} />
         <ActionRow
           label="E-mail for codes"
           icon="mail-outline"
           value={me.codeChannel === 'email' ? 'On' : 'Off'}
-          {...leadsTo('Email')}
+          {...getLinkProps('Email')}
         />
-        <ActionRow label="Blocked people" icon="ban-outline" {...leadsTo('BlockedPeople')} />
+        <ActionRow label="Blocked people" icon="ban-outline" {...getLinkProps('BlockedPeople')} />
       </ActionGroup>
       <ActionGroup>
-        <ActionRow label="Sign out" icon="log-out-outline" onPress={() => void askToSignOut()} />
+        <ActionRow label="Sign out" icon="log-out-outline" onPress={() => void confirmSignOut()} />
         <ActionRow
           label="Delete account"
           icon="trash-outline"
           destructive
-          {...leadsTo('DeleteAccount')}
+          {...getLinkProps('DeleteAccount')}
         />
       </ActionGroup>
 
