@@ -8,6 +8,7 @@ import {
   getButton,
   shown,
   test,
+  WIDE_VIEWPORTS,
 } from './support';
 
 async function findCirclePath(member, name) {
@@ -45,13 +46,14 @@ test('grid', async ({ cast, phones }) => {
   const page = await phones.open(cast.amaka, { path });
   await expect(shown(page, '9 of 12 paid')).toBeVisible();
   await captureScreen(page, 'circles/grid');
+  await captureScreen(page, 'circles/grid-wide', { viewports: WIDE_VIEWPORTS });
   await captureOffline(page, 'circles/grid-offline');
   await captureFailing(phones, cast.amaka, path, 'circles/grid-failing');
 });
 
 test('grid with arrears', async ({ cast, phones }) => {
   const page = await openCircle(phones, cast.chidi, 'Balogun Traders');
-  await expect(shown(page, /goes to Hauwa/)).toBeVisible();
+  await expect(shown(page, /Goes to Hauwa/)).toBeVisible();
   await captureScreen(page, 'circles/grid-arrears');
 });
 
@@ -97,7 +99,7 @@ test('forming', async ({ cast, phones }) => {
   await getButton(page, 'More').click();
   await captureScreen(page, 'circles/forming-menu');
   await getButton(page, 'Edit circle').click();
-  await shown(page, /^Each turn collects/).scrollIntoViewIfNeeded();
+  await getButton(page, 'Add members').scrollIntoViewIfNeeded();
   await dragMember(page, 'Dayo Cole', -1.7);
   await captureScreen(page, 'circles/editor-dragging');
 });
@@ -106,17 +108,16 @@ test('editor', async ({ cast, phones }) => {
   const page = await phones.open(cast.amaka, { path: '/circles' });
   await getButton(page, 'New circle').click();
   await captureScreen(page, 'circles/editor-empty');
-  await getButton(page, 'Send invitations').click();
-  await captureScreen(page, 'circles/editor-invalid');
-
-  await page.getByLabel('Circle name').fill('Friday Ajo');
-  await page.getByLabel('Contribution').fill('50,000');
   await getButton(page, 'Add members').click();
   for (const member of [cast.hauwa, cast.tunde, cast.kemi]) {
     await page.getByRole('checkbox', { name: member.name }).click();
   }
   await captureScreen(page, 'circles/editor-members');
   await getButton(page, 'Done').click();
-  await shown(page, /^Each turn collects/).scrollIntoViewIfNeeded();
+  await getButton(page, 'Send invitations').click();
+  await captureScreen(page, 'circles/editor-invalid');
+
+  await page.getByLabel('Circle name').fill('Friday Ajo');
+  await page.getByLabel('Contribution').fill('50,000');
   await captureScreen(page, 'circles/editor-filled');
 });

@@ -1,9 +1,18 @@
-import { captureFailing, captureOffline, captureScreen, expect, shown, test } from './support';
+import {
+  captureFailing,
+  captureOffline,
+  captureScreen,
+  expect,
+  shown,
+  test,
+  WIDE_VIEWPORTS,
+} from './support';
 
 test('notices', async ({ cast, phones }) => {
   const page = await phones.open(cast.amaka, { path: '/notices' });
   await expect(shown(page, /Balogun Traders/).first()).toBeVisible();
   await captureScreen(page, 'notices/list');
+  await captureScreen(page, 'notices/list-wide', { viewports: WIDE_VIEWPORTS });
   await captureOffline(page, 'notices/list-offline');
 });
 

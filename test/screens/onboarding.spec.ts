@@ -1,11 +1,21 @@
 import { choosePin, enterCode, enterNumberAndCode } from '../e2e/support/onboarding';
-import { captureScreen, enterPin, expect, getButton, goOffline, shown, test } from './support';
+import {
+  captureScreen,
+  enterPin,
+  expect,
+  getButton,
+  goOffline,
+  shown,
+  test,
+  WIDE_VIEWPORTS,
+} from './support';
 
 test('welcome', async ({ world, phones }) => {
   const page = await phones.open();
   const phoneField = page.getByRole('textbox', { name: 'Phone number' });
   await expect(phoneField).toBeVisible();
   await captureScreen(page, 'onboarding/welcome');
+  await captureScreen(page, 'onboarding/welcome-wide', { viewports: WIDE_VIEWPORTS });
 
   await phoneField.fill('12345');
   await getButton(page, 'Send code').click();

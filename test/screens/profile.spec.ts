@@ -9,6 +9,7 @@ import {
   getButton,
   shown,
   test,
+  WIDE_VIEWPORTS,
 } from './support';
 
 const LONG_NAME = 'Oluwafunmilayomi Adebimpe Olorunfemi-Akinwunmi Babatundeloye';
@@ -23,6 +24,7 @@ test('profile', async ({ cast, phones }) => {
   const page = await phones.open(cast.amaka, { path: '/profile' });
   await expect(shown(page, 'Edit name')).toBeVisible();
   await captureScreen(page, 'profile/profile');
+  await captureScreen(page, 'profile/profile-wide', { viewports: WIDE_VIEWPORTS });
 });
 
 test('profile with a long name, offline', async ({ world, phones }) => {
@@ -107,4 +109,5 @@ test('report', async ({ cast, phones }) => {
   await page.getByRole('radio', { name: 'Scam or fraud' }).click();
   await page.getByRole('textbox', { name: 'Details' }).fill('She asked me to pay outside the app.');
   await captureScreen(page, 'profile/sheet-report');
+  await captureScreen(page, 'profile/sheet-report-wide', { viewports: WIDE_VIEWPORTS });
 });

@@ -5,36 +5,33 @@ import {
   nextUnpaidRound,
   type CircleRound,
 } from '@zagaye/contract';
-import { Banner, Button, Text } from '@/components/ui';
+import { Banner, Button, Stack, Text } from '@/components/ui';
 import { useAppNavigation, useOnline } from '@/hooks';
-import { useTightFit } from '@/hooks/circles';
 import { lookAt, nameAt, type CircleView } from '@/utils/circles/view';
 import { dueWords, latenessWords, unbroken, weekdayWords } from '@/utils/circles/words';
 
-/** What the button pays, and then its deadline or who receives it. */
-function owedPhrases(view: CircleView, column: CircleRound, late: boolean) {
+/** Returns the amount and round that the button pays, and its deadline or recipient. */
+function describePayment(view: CircleView, column: CircleRound, isLate: boolean) {
   const { circle, me, today } = view;
   const { round, dueDate } = column;
-  const owed = `${formatNaira(circle.amountKobo)} for round ${round}`;
-  if (!late) {
-    return [
-      `${owed}, due ${dueWords(dueDate, today)}`,
-      `late from ${weekdayWords(lateDateOf(dueDate))}`,
-    ];
+  const payment = `${formatNaira(circle.amountKobo)} for round ${round}`;
+  if (!isLate) {
+    return {
+      summary: `${payment}, due ${dueWords(dueDate, today)}`,
+      detail: `Late from ${weekdayWords(lateDateOf(dueDate))}`,
+    };
   }
 
-  const receiver = creditorOf(circle, column) ? nameAt(view, round, 'you') : 'the pot';
-  const roundsOwed = circle.rounds.filter(
+  const recipient = creditorOf(circle, column) ? nameAt(view, round, 'your own pot') : 'the pot';
+  const unpaidRoundCount = circle.rounds.filter(
     (other) => other.dueDate <= today && other.states[me.position - 1] !== 'paid',
   ).length;
-  const inAll =
-    roundsOwed > 1
-      ? ` · ${unbroken(`you owe ${formatNaira(roundsOwed * circle.amountKobo)} in all`)}`
-      : '';
-  return [`${owed}, ${latenessWords(dueDate, today)}`, `goes to ${receiver}${inAll}`];
+  const total = unbroken(`you owe ${formatNaira(unpaidRoundCount * circle.amountKobo)} in all`);
+  return {
+    summary: `${payment}, ${latenessWords(dueDate, today)}`,
+    detail: unpaidRoundCount > 1 ? `Goes to ${recipient} · ${total}` : `Goes to ${recipient}`,
+  };
 }
-
-const ONE_LINE_CHARACTERS = 54;
 
 interface PayContributionProps {
   view: CircleView;
@@ -47,7 +44,6 @@ export function PayContribution({ view, onLeave }: PayContributionProps) {
   const { circle, me, today } = view;
   const navigation = useAppNavigation();
   const online = useOnline();
-  const { narrow } = useTightFit();
   const column = nextUnpaidRound(circle, me.position);
   if (!column) return <Banner tone="paid" message="You have paid every round." />;
 
@@ -70,9 +66,9 @@ export function PayContribution({ view, onLeave }: PayContributionProps) {
       />
     );
 
-  const phrases = owedPhrases(view, column, look === 'late');
+  const { summary, detail } = describePayment(view, column, look === 'late');
 
-  function pay() {
+  function openPayment() {
     onLeave?.();
     navigation.navigate('PaymentConfirm', {
       request: { purpose: 'ajo_contribution', recipient: { circleId: circle.id, round } },
@@ -81,10 +77,20 @@ export function PayContribution({ view, onLeave }: PayContributionProps) {
 
   return (
     <>
-      <Button label="Pay my contribution" disabled={!online} onPress={pay} />
-      <Text variant="footnote" tone={look === 'late' ? 'late' : 'secondary'} align="center">
-        {phrases.join(narrow || phrases.join('').length > ONE_LINE_CHARACTERS ? '\n' : ' · ')}
-      </Text>
+      <Button label="Pay my contribution" disabled={!online} onPress={openPayment} />
+      <Stack accessible>
+        <Text
+          variant="footnote"
+          weight="semibold"
+          tone={look === 'late' ? 'late' : 'text'}
+          align="center"
+        >
+          {summary}
+        </Text>
+        <Text variant="footnote" tone="secondary" align="center">
+          {detail}
+        </Text>
+      </Stack>
     </>
   );
 }

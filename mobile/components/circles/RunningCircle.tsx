@@ -10,6 +10,8 @@ import { PayContribution } from './PayContribution';
 import type { OpenSheet } from './sheets/subject';
 import { TurnCard } from './TurnCard';
 
+const SHORT_SCREEN_GRID_RATIO = 0.6;
+
 interface RunningCircleProps {
   view: CircleView;
   header: ReactNode;
@@ -40,10 +42,10 @@ export function RunningCircle({ view, header, onOpen }: RunningCircleProps) {
           />
         )}
       </View>
-      <View style={short ? { height: height / 2 } : styles.fill}>
+      <View style={short ? { height: height * SHORT_SCREEN_GRID_RATIO } : styles.fill}>
         <CircleGrid view={view} onOpen={onOpen} />
+        <Legend cancelled={cancelled} />
       </View>
-      <Legend cancelled={cancelled} />
     </Screen>
   );
 }

@@ -1,7 +1,14 @@
-import { canReleaseEarly, debtsOf, formatNaira, paidCountOf, potKoboOf } from '@zagaye/contract';
+import {
+  canReleaseEarly,
+  debtsOf,
+  formatNaira,
+  paidCountOf,
+  potKoboOf,
+  standingOf,
+} from '@zagaye/contract';
 import { StyleSheet } from 'react-native';
 import { PersonAvatar } from '@/components/shell';
-import { Card, IconDisc, Row, Stack, Text } from '@/components/ui';
+import { Card, Icon, IconDisc, Row, Stack, Text } from '@/components/ui';
 import { useTightFit } from '@/hooks/circles';
 import { useStyles, type Theme } from '@/theme';
 import { memberAt, nameAt, roundAt, type CircleView } from '@/utils/circles/view';
@@ -9,11 +16,16 @@ import { turnWords } from '@/utils/circles/words';
 import { Progress } from './Progress';
 import type { OpenSheet } from './sheets/subject';
 
-function myTurnWords(view: CircleView) {
-  const { release, payout, paidOutKobo } = roundAt(view, view.me.position);
-  if (payout) return 'Your payout is on its way';
-  if (release) return `You collected ${formatNaira(paidOutKobo)}`;
-  return turnWords(view.circle, view.me.position, view.today);
+function describeMyTurn(view: CircleView) {
+  const { circle, me, today } = view;
+  const { release, payout, paidOutKobo } = roundAt(view, me.position);
+  if (payout === 'delayed') return 'Your payout is delayed';
+  if (payout === 'sending') return 'Your payout is on its way';
+  if (!release) return turnWords(circle, me.position, today);
+  const owedToMeKobo = standingOf(circle, me.position, today).owedBy.length * circle.amountKobo;
+  return owedToMeKobo > 0
+    ? `You are owed ${formatNaira(owedToMeKobo)}`
+    : `You collected ${formatNaira(paidOutKobo)}`;
 }
 
 interface TurnCardProps {
@@ -46,8 +58,10 @@ function RunningCard({ view, onOpen }: TurnCardProps) {
         value={paidCount}
         total={circle.memberCount}
         verb="paid"
-        detail={narrow ? undefined : `${formatNaira(paidCount * circle.amountKobo)} in`}
-        aside={myTurnWords(view)}
+        detail={
+          narrow || paidCount === 0 ? undefined : `${formatNaira(paidCount * circle.amountKobo)} in`
+        }
+        aside={describeMyTurn(view)}
       />
       {releasable && (
         <Text variant="footnote" weight="semibold" tone="accent">
@@ -59,22 +73,24 @@ function RunningCard({ view, onOpen }: TurnCardProps) {
 }
 
 function FinishedCard({ view, onOpen }: TurnCardProps) {
+  const { narrow } = useTightFit();
   const owedKobo = debtsOf(view.circle, view.today).length * view.circle.amountKobo;
   return (
-    <Card onPress={() => onOpen({ sheet: 'debts' })}>
+    <Card onPress={owedKobo > 0 ? () => onOpen({ sheet: 'debts' }) : undefined}>
       <Row gap="md">
         <IconDisc icon={owedKobo ? 'alert' : 'checkmark-done'} tone={owedKobo ? 'late' : 'paid'} />
         <Stack fill>
           <Text variant="overline" tone="secondary">
             Finished
           </Text>
-          <Text variant="title">
+          <Text variant={narrow ? 'headline' : 'title'} weight="bold">
             {owedKobo ? `${formatNaira(owedKobo)} still owed` : 'Everyone is level'}
           </Text>
           <Text variant="footnote" tone="secondary">
-            {myTurnWords(view)}
+            {describeMyTurn(view)}
           </Text>
         </Stack>
+        {owedKobo > 0 && <Icon name="chevron-forward" size="sm" tone="secondary" />}
       </Row>
     </Card>
   );

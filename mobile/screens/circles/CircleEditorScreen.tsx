@@ -1,6 +1,13 @@
-import { CIRCLE_LIMITS, day, dueDateOf, parseNaira } from '@zagaye/contract';
+import { CIRCLE_LIMITS, day, dueDateOf, parseNaira, potKoboOf } from '@zagaye/contract';
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { PayoutOrder, PotPreview, useCircleForm } from '@/components/circles';
+import {
+  CapWarning,
+  MemberPickerSheet,
+  PayoutOrder,
+  PotPreview,
+  useCircleForm,
+} from '@/components/circles';
 import { RefusalNotice } from '@/components/payments';
 import {
   Banner,
@@ -17,7 +24,7 @@ import { useMe } from '@/hooks';
 import { useToday } from '@/hooks/circles';
 import { useDiscardGuard } from '@/hooks/forms';
 import type { ScreenProps } from '@/navigation/types';
-import { dateWords } from '@/utils/circles/words';
+import { dateWords, weekdayWords } from '@/utils/circles/words';
 
 const FREQUENCIES = [
   { value: 'weekly', label: 'Weekly' },
@@ -26,7 +33,7 @@ const FREQUENCIES = [
 
 export function CircleEditorScreen({ route, navigation }: ScreenProps<'CircleEditor'>) {
   const circle = route.params?.circle;
-  const verified = useMe().tier > 0;
+  const isVerified = useMe().tier > 0;
   const today = useToday();
   const { form, submit, refusal } = useCircleForm(circle, today);
   const { control, formState } = form;
@@ -36,6 +43,8 @@ export function CircleEditorScreen({ route, navigation }: ScreenProps<'CircleEdi
     name: ['amountKobo', 'frequency', 'startDate'],
   });
 
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
   const markSaved = useDiscardGuard(formState.isDirty);
   const save = submit((circleId) => {
     markSaved();
@@ -43,7 +52,7 @@ export function CircleEditorScreen({ route, navigation }: ScreenProps<'CircleEdi
   });
 
   const header = <Header title={circle ? 'Edit circle' : 'New circle'} />;
-  if (!verified) {
+  if (!isVerified) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -59,20 +68,33 @@ export function CircleEditorScreen({ route, navigation }: ScreenProps<'CircleEdi
   const amountKobo = parseNaira(amount).kobo;
   const memberCount = members.field.value.length;
   const schedule = day.safeParse(startDate).success && { frequency, startDate };
+  const hasInvitees = memberCount >= CIRCLE_LIMITS.minMembers;
+  const addMembersAction = {
+    icon: 'person-add-outline',
+    label: 'Add members',
+    onPress: () => setIsPickerOpen(true),
+  } as const;
 
   return (
     <Screen
       scroll
       header={header}
       footer={
-        <>
-          {refusal && <RefusalNotice error={refusal} />}
-          <Button
-            label={circle ? 'Save changes' : 'Send invitations'}
-            busy={formState.isSubmitting}
-            onPress={save}
-          />
-        </>
+        hasInvitees ? (
+          <>
+            {refusal && <RefusalNotice error={refusal} />}
+            <Button
+              label={circle ? 'Save changes' : 'Send invitations'}
+              busy={formState.isSubmitting}
+              onPress={save}
+            />
+            {amountKobo !== undefined && (
+              <PotPreview amountKobo={amountKobo} memberCount={memberCount} />
+            )}
+          </>
+        ) : (
+          <Button {...addMembersAction} />
+        )
       }
     >
       {circle && (
@@ -97,17 +119,24 @@ export function CircleEditorScreen({ route, navigation }: ScreenProps<'CircleEdi
         name="startDate"
         label="Start date"
         min={today}
-        hint="Round 1 is due then. Everyone must accept first."
+        hint={`Round 1 is due ${schedule ? weekdayWords(startDate) : 'then'}. Everyone must accept first.`}
       />
       <PayoutOrder
         members={members.field.value}
         onChange={members.field.onChange}
         error={members.fieldState.error?.message}
-        dateOf={(turn) => (schedule ? dateWords(dueDateOf(schedule, turn), today) : 'no date')}
+        formatTurnDate={(turn) =>
+          schedule ? dateWords(dueDateOf(schedule, turn), today) : 'no date'
+        }
       />
-      {schedule && amountKobo !== undefined && memberCount >= CIRCLE_LIMITS.minMembers && (
-        <PotPreview terms={{ ...schedule, amountKobo, memberCount }} today={today} />
-      )}
+      {hasInvitees && <Button variant="tinted" {...addMembersAction} />}
+      {amountKobo !== undefined && <CapWarning potKobo={potKoboOf({ amountKobo, memberCount })} />}
+      <MemberPickerSheet
+        visible={isPickerOpen}
+        members={members.field.value}
+        onChange={members.field.onChange}
+        onClose={() => setIsPickerOpen(false)}
+      />
     </Screen>
   );
 }

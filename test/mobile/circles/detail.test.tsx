@@ -31,7 +31,8 @@ describe('paying', () => {
       'Bisi collects ₦240,000',
       '0 of 12 paid',
       'Your turn: 11 Jan',
-      '₦20,000 for round 4, due today · late from Wed 6 Jan',
+      '₦20,000 for round 4, due today',
+      'Late from Wed 6 Jan',
     );
     await tap('Pay my contribution');
     expect(navigation.getCurrentRoute()).toMatchObject({
@@ -44,7 +45,7 @@ describe('paying', () => {
 
   test('arrears come first, and name who receives them', async () => {
     const { navigation } = await openCircle({}, (circle) => leaveUnpaid(circle, 3, 5));
-    shows('₦20,000 for round 3, 7 days late\ngoes to Hauwa · you owe ₦40,000 in all');
+    shows('₦20,000 for round 3, 7 days late', 'Goes to Hauwa · you owe ₦40,000 in all');
     await tap('Pay my contribution');
     expect(navigation.getCurrentRoute().params.request.recipient.round).toBe(3);
   });
@@ -68,6 +69,25 @@ describe('paying', () => {
 test('says so when the bank has refused a payout', async () => {
   await openCircle({}, (circle) => (circle.rounds[2].payout = 'delayed'));
   shows(/refused round 3's payout. The money is still in the pot/);
+});
+
+describe('after my round is released, the turn card', () => {
+  const IN_ROUND_6 = { currentRound: 6, startDate: '2026-11-30' };
+
+  test('shows the amount collected', async () => {
+    await openCircle(IN_ROUND_6);
+    shows('You collected ₦240,000');
+  });
+
+  test('shows the arrears owed to me', async () => {
+    await openCircle(IN_ROUND_6, (circle) => leaveUnpaid(circle, 5, 2));
+    shows('You are owed ₦20,000');
+  });
+
+  test('shows a declined payout as delayed', async () => {
+    await openCircle(IN_ROUND_6, (circle) => (circle.rounds[4].payout = 'delayed'));
+    shows('Your payout is delayed');
+  });
 });
 
 describe('the sheets', () => {
@@ -154,7 +174,7 @@ describe('releasing early', () => {
     phone.api.reply(routes.releaseRound, { ...circle, currentRound: 5, version: 11 });
     await tap(/^Round 4,/);
     await tap('Release early');
-    shows('Tunde Bakare, Chidi Eze', '₦40,000', '₦200,000');
+    shows('Tunde, Chidi', '₦40,000', '₦200,000');
 
     for (const digit of '2580') await tap(new RegExp(`^${digit}$`));
     expect(phone.api.callsTo(routes.releaseRound)).toEqual([
@@ -182,6 +202,22 @@ describe('an invitation', () => {
       /Nobody guarantees a member who stops paying/,
       'This pot is above your ₦300,000 balance limit',
     );
+  });
+
+  test('above my per-payment limit offers verification instead of acceptance', async () => {
+    await invite({ amountKobo: naira(50_001) });
+    shows('Verify to join', 'Your limit is ₦50,000 a payment.');
+    expect(button('Accept and join')).toBeNull();
+  });
+
+  test('at exactly my per-payment limit can be accepted', async () => {
+    await invite({ amountKobo: naira(50_000) });
+    expect(button('Accept and join')).toBeEnabled();
+  });
+
+  test('with a past start date warns that the dates will move', async () => {
+    await invite({ startDate: '2027-01-03' });
+    shows(/these dates will move/);
   });
 
   test('accepts the version on screen, and shows newer terms if it is refused', async () => {

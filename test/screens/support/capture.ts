@@ -11,6 +11,11 @@ const DEFAULT_VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
+/** The widest phone, and a browser window in which the app is a centred column. */
+export const WIDE_VIEWPORTS = [
+  { width: 430, height: 932 },
+  { width: 800, height: 700 },
+];
 const MAX_SCREENSHOT_ATTEMPTS = 8;
 
 interface CaptureOptions {

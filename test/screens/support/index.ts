@@ -8,6 +8,6 @@ export {
   openTab,
   shown,
 } from '../../e2e/support';
-export { captureScreen } from './capture';
+export { captureScreen, WIDE_VIEWPORTS } from './capture';
 export { test } from './fixtures';
 export { captureFailing, captureOffline } from './states';

@@ -1,25 +1,15 @@
 import { formatNaira, potKoboOf, type Circle } from '@zagaye/contract';
-import { Banner } from '@/components/ui';
-import { scheduleWords } from '@/utils/circles/words';
-import { CapWarning } from '../forming/CapWarning';
+import { Text } from '@/components/ui';
+import { counted } from '@/utils/words';
 
-interface PotPreviewProps {
-  /** The terms as they now stand in the form. */
-  terms: Pick<Circle, 'amountKobo' | 'frequency' | 'memberCount' | 'startDate'>;
-  today: string;
-}
-
-export function PotPreview({ terms, today }: PotPreviewProps) {
-  const potKobo = potKoboOf(terms);
+/** The pot that the editor's current values produce. */
+export function PotPreview(terms: Pick<Circle, 'amountKobo' | 'memberCount'>) {
   return (
-    <>
-      <Banner
-        tone="paid"
-        icon="cash-outline"
-        title={`Each turn collects ${formatNaira(potKobo)}`}
-        message={`Everyone pays ${formatNaira(terms.amountKobo)} ${scheduleWords(terms, today)}.`}
-      />
-      <CapWarning potKobo={potKobo} />
-    </>
+    <Text variant="footnote" tone="secondary" align="center">
+      <Text weight="semibold" tone="text">
+        {`Each turn collects ${formatNaira(potKoboOf(terms))}`}
+      </Text>
+      {` · ${counted(terms.memberCount, 'round')}`}
+    </Text>
   );
 }

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { PersonAvatar } from '@/components/shell';
 import { Icon, IconButton, Stack, Text } from '@/components/ui';
 import { useTightFit } from '@/hooks/circles';
-import { useStyles, type Theme } from '@/theme';
+import { useStyles, useTheme, type Theme } from '@/theme';
 
 const SLIDE = { duration: 140 };
 
@@ -44,6 +44,7 @@ export function TurnRow({
   onRemove,
 }: TurnRowProps) {
   const styles = useStyles(createStyles);
+  const { accent, card } = useTheme().colors;
   const { narrow } = useTightFit();
 
   const pan = Gesture.Pan()
@@ -60,18 +61,27 @@ export function TurnRow({
       else scheduleOnRN(onMove, to);
     });
 
-  const place = useAnimatedStyle(() => {
-    const held = drag.get();
-    if (held?.from === index)
-      return { zIndex: 1, opacity: 0.9, transform: [{ translateY: held.at * height }] };
+  const animatedStyle = useAnimatedStyle(() => {
+    const activeDrag = drag.get();
+    if (activeDrag?.from === index) {
+      return {
+        zIndex: 1,
+        borderColor: accent,
+        transform: [{ translateY: activeDrag.at * height }],
+      };
+    }
     let slot = index;
-    if (held && index > held.from && index <= Math.round(held.at)) slot -= 1;
-    if (held && index < held.from && index >= Math.round(held.at)) slot += 1;
-    return { zIndex: 0, opacity: 1, transform: [{ translateY: withTiming(slot * height, SLIDE) }] };
+    if (activeDrag && index > activeDrag.from && index <= Math.round(activeDrag.at)) slot -= 1;
+    if (activeDrag && index < activeDrag.from && index >= Math.round(activeDrag.at)) slot += 1;
+    return {
+      zIndex: 0,
+      borderColor: card,
+      transform: [{ translateY: withTiming(slot * height, SLIDE) }],
+    };
   });
 
   return (
-    <Animated.View style={[styles.row, { height }, place]}>
+    <Animated.View style={[styles.row, { height }, animatedStyle]}>
       <GestureDetector gesture={pan}>
         <View aria-hidden testID={`drag-${name}`} style={styles.handle}>
           <Icon name="reorder-two-outline" size="lg" tone="secondary" />
@@ -86,7 +96,7 @@ export function TurnRow({
           variant="footnote"
           tone="secondary"
           numberOfLines={1}
-        >{`Turn ${index + 1} · ${date}`}</Text>
+        >{`${narrow ? '' : 'Turn '}${index + 1} · ${date}`}</Text>
       </Stack>
       <IconButton
         icon="chevron-up"
@@ -116,6 +126,8 @@ const createStyles = ({ colors, spacing, sizes }: Theme) =>
       width: '100%',
       flexDirection: 'row',
       alignItems: 'center',
+      borderTopWidth: sizes.focusRing,
+      borderBottomWidth: sizes.focusRing,
       backgroundColor: colors.card,
     },
     handle: {

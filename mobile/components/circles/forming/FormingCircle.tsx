@@ -23,12 +23,12 @@ import { CircleRules, TrustWarning } from './CircleRules';
 import { InvitationAnswer } from './InvitationAnswer';
 import { TermsCard } from './TermsCard';
 
-/** What only the organiser can mend, if anything. */
-function obstacleOf({ circle, today }: CircleView) {
+/** Returns what blocks the start until the organiser edits the circle, if anything. */
+function getStartBlocker({ circle, today }: CircleView) {
   if (circle.memberCount < CIRCLE_LIMITS.minMembers)
-    return { title: 'Nobody else is in', mend: 'Add members' };
+    return { title: 'Nobody else is in', actionLabel: 'Add members' };
   if (circle.startDate < today)
-    return { title: 'Waiting for a new start date', mend: 'Pick a new start date' };
+    return { title: 'Waiting for a new start date', actionLabel: 'Pick a new start date' };
   return undefined;
 }
 
@@ -73,6 +73,7 @@ export function FormingCircle({ view, header }: FormingCircleProps) {
   const terms = (
     <>
       <TermsCard view={view} />
+      <TrustWarning />
       <CapWarning potKobo={potKoboOf(circle)} />
     </>
   );
@@ -89,19 +90,21 @@ export function FormingCircle({ view, header }: FormingCircleProps) {
         {circle.termsVersion !== firstSeenVersion && (
           <Banner message="The terms have changed. Read them again before you accept." />
         )}
+        {circle.startDate < today && (
+          <Banner message="The start date has passed. The organiser must pick a new one, so these dates will move." />
+        )}
         {terms}
-        <TrustWarning />
         <TurnOrder view={view} />
         <CircleRules />
       </Screen>
     );
   }
 
-  const obstacle = obstacleOf(view);
+  const blocker = getStartBlocker(view);
   const acceptedCount = circle.members.filter((member) => member.accepted).length;
   const edit = () => navigation.navigate('CircleEditor', { circle });
-  const footer = obstacle ? (
-    circle.organiserId === me.userId && <Button label={obstacle.mend} onPress={edit} />
+  const footer = blocker ? (
+    circle.organiserId === me.userId && <Button label={blocker.actionLabel} onPress={edit} />
   ) : (
     <Button
       variant="tinted"
@@ -119,7 +122,7 @@ export function FormingCircle({ view, header }: FormingCircleProps) {
             Forming
           </Text>
           <Text variant="title">
-            {obstacle?.title ??
+            {blocker?.title ??
               `Waiting for ${counted(circle.memberCount - acceptedCount, 'member')}`}
           </Text>
         </Stack>
@@ -140,7 +143,6 @@ export function FormingCircle({ view, header }: FormingCircleProps) {
         action={circle.organiserId === me.userId ? { label: 'Edit', onPress: edit } : undefined}
       />
       {terms}
-      <TrustWarning />
       <CircleRules />
     </Screen>
   );

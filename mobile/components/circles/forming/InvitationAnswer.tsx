@@ -1,5 +1,6 @@
+import { formatNaira, TIER_LIMITS } from '@zagaye/contract';
 import { RefusalNotice } from '@/components/payments';
-import { Button, Row, Stack } from '@/components/ui';
+import { Button, Row, Stack, Text } from '@/components/ui';
 import { useAppNavigation, useMe } from '@/hooks';
 import { useLeaveCircle } from '@/hooks/circles';
 import { useAcceptCircleMutation } from '@/store/circles';
@@ -7,7 +8,9 @@ import type { CircleView } from '@/utils/circles/view';
 
 export function InvitationAnswer({ view: { circle } }: { view: CircleView }) {
   const navigation = useAppNavigation();
-  const verified = useMe().tier > 0;
+  const { tier } = useMe();
+  const { perPaymentKobo } = TIER_LIMITS[tier];
+  const isWithinLimit = circle.amountKobo <= perPaymentKobo;
   const [accept, { error, isLoading }] = useAcceptCircleMutation();
   const { leave, leaving } = useLeaveCircle(circle, false);
   const decline = () =>
@@ -19,7 +22,7 @@ export function InvitationAnswer({ view: { circle } }: { view: CircleView }) {
       <Row>
         <Button variant="secondary" label="Decline" busy={leaving} onPress={decline} />
         <Stack fill>
-          {verified ? (
+          {isWithinLimit ? (
             <Button
               label="Accept and join"
               busy={isLoading}
@@ -30,6 +33,11 @@ export function InvitationAnswer({ view: { circle } }: { view: CircleView }) {
           )}
         </Stack>
       </Row>
+      {tier > 0 && !isWithinLimit && (
+        <Text variant="footnote" tone="secondary" align="center">
+          {`Your limit is ${formatNaira(perPaymentKobo)} a payment.`}
+        </Text>
+      )}
     </>
   );
 }

@@ -18,28 +18,28 @@ interface CircleGridProps {
   onOpen: OpenSheet;
 }
 
-/** Members by round. Only the rows and columns in sight are drawn, whatever the circle's size. */
+/** Members by round. Only the visible rows and columns are rendered. */
 export const CircleGrid = memo(function CircleGrid({ view, onOpen }: CircleGridProps) {
   const styles = useStyles(createStyles);
   const { circle, me, today } = view;
   const count = circle.memberCount;
   const { metrics, onLayout } = useGridMetrics(count);
   const { rowHeight, columnWidth, namesWidth } = metrics;
-  const [sideways, columns] = useAxis({
+  const [columnsRef, columns] = useAxis({
     axis: 'x',
-    count,
-    step: columnWidth,
-    viewport: metrics.viewWidth,
-    reveal: circle.currentRound + 1,
+    itemCount: count,
+    itemSize: columnWidth,
+    viewportSize: metrics.viewWidth,
+    initialItem: circle.currentRound + 1,
   });
-  const [upDown, rows] = useAxis({
+  const [rowsRef, rows] = useAxis({
     axis: 'y',
-    count,
-    step: rowHeight,
-    viewport: metrics.viewHeight,
-    reveal: me.position + 0.5,
+    itemCount: count,
+    itemSize: rowHeight,
+    viewportSize: metrics.viewHeight,
+    initialItem: me.position + 0.5,
   });
-  const { offset, onScroll } = useSidewaysScroll(columns.follow);
+  const { offset, onScroll } = useSidewaysScroll(columns.handleScroll);
 
   const members = circle.members.slice(rows.from, rows.to);
   const rounds = circle.rounds
@@ -47,16 +47,22 @@ export const CircleGrid = memo(function CircleGrid({ view, onOpen }: CircleGridP
     .map((round) => ({ round, unpaid: unpaidLook(circle, round, today) }));
   const current = circle.state === 'running' ? circle.currentRound : null;
   const width = count * columnWidth;
+  const hasLongNames = view.names.some((name) => name.length > metrics.maxNameLength);
 
   return (
-    <View role="group" aria-label="Who has paid" onLayout={onLayout} style={styles.grid}>
+    <View
+      role="group"
+      aria-label="Who has paid"
+      onLayout={onLayout}
+      style={[styles.grid, { maxHeight: metrics.fullHeight }]}
+    >
       <View style={[styles.head, { height: metrics.headerHeight }]}>
         <View style={[styles.names, styles.corner, { width: namesWidth }]}>
           <Text variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_GRID_SCALE}>
             Turn order
           </Text>
         </View>
-        <HeaderStrip offset={offset} cells={sideways} width={width}>
+        <HeaderStrip offset={offset} cells={columnsRef} width={width}>
           {rounds.map(({ round: { round, dueDate, payout } }) => (
             <RoundHeader
               key={round}
@@ -72,12 +78,12 @@ export const CircleGrid = memo(function CircleGrid({ view, onOpen }: CircleGridP
       </View>
 
       <ScrollView
-        ref={upDown}
+        ref={rowsRef}
         testID="grid-rows"
         nestedScrollEnabled
-        onContentSizeChange={rows.open}
+        onContentSizeChange={rows.applyInitialOffset}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => rows.follow(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) => rows.handleScroll(nativeEvent.contentOffset.y)}
         contentContainerStyle={[styles.body, { height: count * rowHeight }]}
       >
         <View style={[styles.names, { width: namesWidth }]}>
@@ -86,16 +92,17 @@ export const CircleGrid = memo(function CircleGrid({ view, onOpen }: CircleGridP
               key={member.position}
               member={member}
               name={nameAt(view, member.position)}
-              mine={member === me}
+              isMe={member === me}
+              compact={hasLongNames}
               height={rowHeight}
               onOpen={onOpen}
             />
           ))}
         </View>
         <Animated.ScrollView
-          ref={sideways}
+          ref={columnsRef}
           testID="grid-columns"
-          onContentSizeChange={columns.open}
+          onContentSizeChange={columns.applyInitialOffset}
           horizontal
           bounces={false}
           showsHorizontalScrollIndicator={false}

@@ -7,13 +7,13 @@ import { useStyles, type Theme } from '@/theme';
 import type { OpenSheet } from '../sheets/subject';
 import { MAX_GRID_SCALE } from './metrics';
 
-const LONG_NAME = 7;
-
 interface NameCellProps {
   member: CircleMember;
   /** Her short name, or "You". */
   name: string;
-  mine: boolean;
+  isMe: boolean;
+  /** Uses the smaller font. Set for the whole column, so that all names have one size. */
+  compact: boolean;
   height: number;
   onOpen: OpenSheet;
 }
@@ -21,7 +21,8 @@ interface NameCellProps {
 export const NameCell = memo(function NameCell({
   member,
   name,
-  mine,
+  isMe,
+  compact,
   height,
   onOpen,
 }: NameCellProps) {
@@ -29,7 +30,7 @@ export const NameCell = memo(function NameCell({
   const { position, displayName } = member;
   return (
     <Touchable
-      label={`${mine ? 'You' : displayName}, turn ${position}`}
+      label={`${isMe ? 'You' : displayName}, turn ${position}`}
       onPress={() => onOpen({ sheet: 'member', position })}
       style={[styles.cell, { top: (position - 1) * height, height }]}
     >
@@ -44,9 +45,9 @@ export const NameCell = memo(function NameCell({
       </Text>
       <PersonAvatar person={member} size="xs" />
       <Text
-        variant={name.length > LONG_NAME ? 'caption' : 'subhead'}
-        weight={mine ? 'semibold' : 'regular'}
-        tone={mine ? 'accent' : 'text'}
+        variant={compact ? 'footnote' : 'subhead'}
+        weight={isMe ? 'semibold' : 'regular'}
+        tone={isMe ? 'accent' : 'text'}
         numberOfLines={name.includes(' ') ? 2 : 1}
         maxFontSizeMultiplier={MAX_GRID_SCALE}
         style={styles.name}
@@ -65,8 +66,8 @@ const createStyles = ({ spacing, sizes }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,
-      paddingLeft: spacing.sm,
+      paddingLeft: spacing.xs,
     },
     position: { width: sizes.badge },
-    name: { flex: 1, marginLeft: spacing.xxs },
+    name: { flex: 1, marginHorizontal: spacing.xxs },
   });

@@ -1,42 +1,46 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
-/** Drawn beyond each edge once it scrolls. Until then there is one, so that it opens fast. */
-const SPARE = 4;
+/** Items rendered beyond each edge. Fewer before the first scroll, so that the grid opens fast. */
+const OVERSCAN = { initial: 1, scrolling: 4 };
 
-interface Axis {
+interface AxisOptions {
   axis: 'x' | 'y';
-  count: number;
-  /** The size of one row or column, and of the space that shows them. */
-  step: number;
-  viewport: number;
-  /** Scrolls just far enough to show this many, counting from the first. */
-  reveal: number;
+  itemCount: number;
+  itemSize: number;
+  viewportSize: number;
+  /** The initial offset is the smallest that shows the item with this 1-based, fractional index. */
+  initialItem: number;
 }
 
-/** One direction of the grid: where it opens, and which of its rows or columns to draw. */
-export function useAxis({ axis, count, step, viewport, reveal }: Axis) {
-  const scroller = useRef<ScrollView>(null);
-  const opening = Math.max(0, Math.min(reveal, count) * step - viewport);
-  const [scrolledTo, setScrolledTo] = useState<number>();
+/** Virtualises one axis of the grid: returns its ScrollView's ref, handlers and range to render. */
+export function useAxis({ axis, itemCount, itemSize, viewportSize, initialItem }: AxisOptions) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const initialOffset = Math.max(0, Math.min(initialItem, itemCount) * itemSize - viewportSize);
+  const hasUserScrolled = useRef(false);
+  const [scrolledIndex, setScrolledIndex] = useState<number>();
 
   // Also for `onContentSizeChange`: a view that is hidden or not laid out yet ignores a scroll.
-  const open = useCallback(() => {
-    scroller.current?.scrollTo({ [axis]: opening, animated: false });
-  }, [axis, opening]);
-  useLayoutEffect(open, [open]);
+  const applyInitialOffset = useCallback(() => {
+    if (hasUserScrolled.current) return;
+    scrollViewRef.current?.scrollTo({ [axis]: initialOffset, animated: false });
+  }, [axis, initialOffset]);
+  useLayoutEffect(applyInitialOffset, [applyInitialOffset]);
 
-  const follow = useCallback(
-    (offset: number) =>
-      setScrolledTo((was) =>
-        was === undefined && Math.abs(offset - opening) < 1 ? was : Math.floor(offset / step),
-      ),
-    [opening, step],
+  const handleScroll = useCallback(
+    (offset: number) => {
+      const isAtInitialOffset = Math.abs(offset - initialOffset) < 1;
+      hasUserScrolled.current = !isAtInitialOffset;
+      setScrolledIndex((previous) =>
+        previous === undefined && isAtInitialOffset ? previous : Math.floor(offset / itemSize),
+      );
+    },
+    [initialOffset, itemSize],
   );
 
-  const first = scrolledTo ?? Math.floor(opening / step);
-  const spare = scrolledTo === undefined ? 1 : SPARE;
-  const from = Math.max(0, first - spare);
-  const to = Math.min(count, first + Math.ceil(viewport / step) + spare + 1);
-  return [scroller, { from, to, open, follow }] as const;
+  const firstIndex = scrolledIndex ?? Math.floor(initialOffset / itemSize);
+  const overscan = scrolledIndex === undefined ? OVERSCAN.initial : OVERSCAN.scrolling;
+  const from = Math.max(0, firstIndex - overscan);
+  const to = Math.min(itemCount, firstIndex + Math.ceil(viewportSize / itemSize) + overscan + 1);
+  return [scrollViewRef, { from, to, applyInitialOffset, handleScroll }] as const;
 }

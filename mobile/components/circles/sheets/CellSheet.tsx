@@ -31,8 +31,9 @@ export function CellSheet({ view, round, position, onClose }: CellSheetProps) {
   const record = useGetCircleRoundQuery({ id: circle.id, round }, { skip: !hasPayment });
   const { paymentId, paidAt, reference } = record.currentData?.contributions[position - 1] ?? {};
 
-  function nextStep() {
-    if (member !== me) return look === 'late' && <RemindButton member={member} />;
+  function renderFooter() {
+    if (member !== me)
+      return look === 'late' && <RemindButton member={member} name={nameAt(view, position)} />;
     if (owing) return <PayContribution view={view} onLeave={onClose} />;
     if (!paymentId) return null;
     const openReceipt = () => {
@@ -54,7 +55,7 @@ export function CellSheet({ view, round, position, onClose }: CellSheetProps) {
       visible
       title={member.displayName}
       subtitle={`Round ${round} of ${circle.memberCount}`}
-      footer={nextStep()}
+      footer={renderFooter()}
       onClose={onClose}
     >
       <Card>

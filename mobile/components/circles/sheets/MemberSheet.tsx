@@ -1,9 +1,10 @@
 import { formatNaira, standingOf } from '@zagaye/contract';
 import { Sheet } from '@/components/shared';
 import { Card, DetailRow } from '@/components/ui';
-import { memberAt, roundAt } from '@/utils/circles/view';
+import { memberAt, nameAt, roundAt } from '@/utils/circles/view';
 import { dateWords } from '@/utils/circles/words';
 import { counted } from '@/utils/words';
+import { PayContribution } from '../PayContribution';
 import { DebtRows } from './DebtRows';
 import { RemindButton } from './RemindButton';
 import type { CircleSheetProps } from './subject';
@@ -23,13 +24,19 @@ export function MemberSheet({
     today,
   );
   const role = member.userId === circle.organiserId ? 'Organiser · ' : '';
+  const arrearsAction =
+    member === me ? (
+      <PayContribution view={view} onLeave={onClose} />
+    ) : (
+      <RemindButton member={member} name={nameAt(view, position)} />
+    );
 
   return (
     <Sheet
       visible
       title={member.displayName}
       subtitle={`${role}Turn ${position} of ${circle.memberCount} · ${dateWords(turn.dueDate, today)}`}
-      footer={member !== me && owes.length > 0 && <RemindButton member={member} />}
+      footer={owes.length > 0 && arrearsAction}
       onClose={onClose}
     >
       <Card>

@@ -12,22 +12,22 @@ export function ReleaseSheet({ view, round, onClose }: CircleSheetProps & { roun
   const { paid, unpaid } = splitByPaid(view, round);
   const collector = nameAt(view, round, 'you');
 
-  async function submit(pin: string) {
+  async function submitPin(pin: string) {
     await release({ id, round, pin }).unwrap();
     toast.success(`Round ${round} is released`);
     onClose();
   }
 
   return (
-    <PinSheet visible title={`Release round ${round} early`} onSubmit={submit} onClose={onClose}>
+    <PinSheet visible title={`Release round ${round} early`} onSubmit={submitPin} onClose={onClose}>
       <Card>
         <DetailRow label="Paid out now" value={formatNaira(paid.length * amountKobo)} />
         <DetailRow label="Shortfall" value={formatNaira(unpaid.length * amountKobo)} tone="late" />
         <Text variant="footnote" tone="secondary">
           <Text weight="semibold" tone="text">
-            {unpaid.map((member) => member.displayName).join(', ')}
+            {unpaid.map(({ position }) => nameAt(view, position)).join(', ')}
           </Text>
-          {` will still owe it to ${collector}. Everyone is told.`}
+          {` must still pay, and it goes to ${collector}. Everyone is told.`}
         </Text>
       </Card>
     </PinSheet>

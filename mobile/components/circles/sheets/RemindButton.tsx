@@ -6,14 +6,19 @@ import { errorText } from '@/utils/errors';
 interface RemindButtonProps {
   /** A member with a late cell. */
   member: CircleMember;
+  /** Appended to the label where the button is not in the member's own row. */
+  name?: string;
 }
 
-export function RemindButton({ member: { circleId, userId, displayName } }: RemindButtonProps) {
+export function RemindButton({
+  member: { circleId, userId, displayName },
+  name,
+}: RemindButtonProps) {
   const toast = useToast();
   const [remind, { isLoading, isSuccess }] = useRemindMemberMutation();
   const label = isSuccess ? 'Reminded' : 'Remind';
 
-  async function send() {
+  async function sendReminder() {
     const { error } = await remind({ id: circleId, userId });
     if (error) toast.error(errorText(error));
   }
@@ -22,11 +27,11 @@ export function RemindButton({ member: { circleId, userId, displayName } }: Remi
     <Button
       small
       variant="secondary"
-      label={label}
+      label={name ? `${label} ${name}` : label}
       aria-label={`${label} ${displayName}`}
       busy={isLoading}
       disabled={isSuccess}
-      onPress={send}
+      onPress={sendReminder}
     />
   );
 }

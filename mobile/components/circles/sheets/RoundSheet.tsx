@@ -7,7 +7,7 @@ import {
 } from '@zagaye/contract';
 import { Sheet } from '@/components/shared';
 import { PersonAvatar } from '@/components/shell';
-import { Button, ListRow, SectionLabel, Stack } from '@/components/ui';
+import { Button, IconButton, ListRow, Row, SectionLabel, Stack } from '@/components/ui';
 import { useShareCircle } from '@/hooks/circles';
 import { useGetCircleRoundQuery } from '@/store/circles';
 import {
@@ -34,7 +34,7 @@ import { RemindButton } from './RemindButton';
 import { RoundPot } from './RoundPot';
 import type { CircleSheetProps } from './subject';
 
-function releaseWords(view: CircleView, round: number, record?: RoundRecord) {
+function describeRelease(view: CircleView, round: number, record?: RoundRecord) {
   const { circle, today } = view;
   const column = roundAt(view, round);
   const on = record?.releasedAt ? ` on ${formatDay(record.releasedAt, 'd MMM')}` : '';
@@ -44,7 +44,7 @@ function releaseWords(view: CircleView, round: number, record?: RoundRecord) {
   if (column.release === 'full') return `Released in full${on}`;
   if (circle.state === 'cancelled') return 'The circle was cancelled';
   return canReleaseEarly(circle, column, today)
-    ? `Released when all have paid, or on ${dateWords(autoReleaseDateOf(column.dueDate), today)}`
+    ? `Pays out once all pay, or on ${dateWords(autoReleaseDateOf(column.dueDate), today)}`
     : `Late from ${weekdayWords(lateDateOf(column.dueDate))}`;
 }
 
@@ -98,8 +98,13 @@ export function RoundSheet(props: RoundSheetProps) {
   const { shareStanding } = useShareCircle(view);
   const { paid, unpaid } = splitByPaid(view, round);
   const releasable = circle.organiserId === me.userId && canReleaseEarly(circle, column, today);
+  const shareAction = {
+    icon: 'share-outline',
+    label: 'Share as text',
+    onPress: () => shareStanding(round),
+  } as const;
 
-  const section = (label: string, members: CircleMember[]) =>
+  const renderSection = (label: string, members: CircleMember[]) =>
     members.length > 0 && (
       <Stack>
         <SectionLabel label={`${label} · ${members.length}`} />
@@ -113,26 +118,24 @@ export function RoundSheet(props: RoundSheetProps) {
     <Sheet
       visible
       title={`Round ${round} · ${dateWords(column.dueDate, today)}`}
-      subtitle={releaseWords(view, round, record)}
+      subtitle={describeRelease(view, round, record)}
       onClose={onClose}
       footer={
-        <>
-          {releasable && (
-            <Button label="Release early" onPress={() => onOpen({ sheet: 'release', round })} />
-          )}
-          <Button
-            small
-            variant="secondary"
-            icon="share-outline"
-            label="Share as text"
-            onPress={() => shareStanding(round)}
-          />
-        </>
+        releasable ? (
+          <Row>
+            <Stack fill>
+              <Button label="Release early" onPress={() => onOpen({ sheet: 'release', round })} />
+            </Stack>
+            <IconButton {...shareAction} />
+          </Row>
+        ) : (
+          <Button small variant="secondary" {...shareAction} />
+        )
       }
     >
       <RoundPot view={view} round={round} payouts={record?.payouts} />
-      {section('Not paid', unpaid)}
-      {section('Paid', paid)}
+      {renderSection('Not paid', unpaid)}
+      {renderSection('Paid', paid)}
       {paid.length > 0 && <RecordState query={query} />}
     </Sheet>
   );
