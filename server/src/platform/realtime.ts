@@ -14,10 +14,13 @@ const MAX_FRAME_BYTES = 10 * LIMITS.bodyBytes;
 export const userChannel = (userId: string) => `user:${userId}`;
 export const sessionChannel = (sessionId: string) => `session:${sessionId}`;
 
-/** WebSocket only, so that a load balancer needs no sticky sessions. */
+/**
+ * The app connects by WebSocket only, which needs no sticky sessions. Long polling stays enabled
+ * because a Socket.IO client with default options starts with it.
+ */
 export function createSocketServer(http: HttpServer, relayContext: RelayContext): SocketServer {
   const io: SocketServer = new Server(http, {
-    transports: ['websocket'],
+    cors: { origin: '*' },
     serveClient: false,
     maxHttpBufferSize: MAX_FRAME_BYTES,
     // They may have missed a payment or their own removal. Each connects again and catches up.

@@ -82,7 +82,7 @@ export async function signIn(phone) {
 }
 
 async function connectSocket(token) {
-  const socket = io(origins.api, { auth: { token }, transports: ['websocket'], forceNew: true });
+  const socket = io(origins.api, { auth: { token }, forceNew: true });
   onTestFinished(() => void socket.close());
   const payloads = {};
   socket.onAny((event, payload) => (payloads[event] ??= []).push(payload));
