@@ -10,8 +10,11 @@ import { createPhoto, readRecording } from './scenario';
 
 const server = useCappedServer();
 
-const assertForAll = (arbitrary, check) =>
-  fc.assert(fc.asyncProperty(arbitrary, check), FUZZ_OPTIONS);
+const assertForAll = ({ arbitrary, examples = [] }, check) =>
+  fc.assert(fc.asyncProperty(arbitrary, check), {
+    ...FUZZ_OPTIONS,
+    examples: examples.map((example) => [example]),
+  });
 const encodeValue = (value) =>
   encodeURIComponent(
     (typeof value === 'string' ? value : String(JSON.stringify(value))).toWellFormed(),
@@ -93,7 +96,7 @@ test.for([
   ['webm', () => readRecording('no-duration.webm')],
 ])('a corrupt %s upload causes no server error', async ([, createFile]) => {
   await assertForAll(
-    fc.array(corruptFile(await createFile()), { minLength: 4, maxLength: 4 }),
+    { arbitrary: fc.array(corruptFile(await createFile()), { minLength: 4, maxLength: 4 }) },
     async (files) => {
       for (const file of files)
         expectValidResponse(routes.uploadMedia, await server.scenario.stranger.attemptUpload(file));
@@ -130,7 +133,7 @@ describe('the socket', () => {
         ...(await getContent(server.scenario)),
       };
 
-      for (const mutation of [anyValue, ...listFieldMutations(valid, [shop.id])]) {
+      for (const mutation of [{ arbitrary: anyValue }, ...listFieldMutations(valid, [shop.id])]) {
         await assertForAll(mutation, async (mutated) => {
           const { message, error } = await io.emitWithAck(
             'message:send',

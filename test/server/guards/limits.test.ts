@@ -9,7 +9,7 @@ import { WEBHOOK_PATH } from '../../../server/src/platform/http';
 import { inParallel, tally } from '../accounts/steps';
 import { POLL_OPTIONS } from './blocked-calls';
 import { useCappedServer } from './capped-server';
-import { createPhoto, readRecording } from './scenario';
+import { createPhoto, PRICE_KOBO, readRecording } from './scenario';
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
@@ -187,4 +187,38 @@ test('an eleventh parallel upload is refused until another is aborted', async ()
 
   for (const upload of stalledUploads) upload.destroy();
   await expect.poll(getUploadError, POLL_OPTIONS).toBeUndefined();
+});
+
+// Search indexes store text in decomposed form, in which these are several times as long.
+test.for(['ﷺ', '힣', '𠀀'])(
+  'searchable text at its limit is accepted when made of %s',
+  async (character) => {
+    const { call } = await server.scenario.createUser();
+    const [name, title, description] = [60, 80, 500].map((count) => character.repeat(count));
+
+    const shop = await call(routes.saveShop, { name, description: description.repeat(2) });
+    const item = await call(routes.createItem, { title, priceKobo: PRICE_KOBO, stock: 1 });
+    const room = await call(routes.createRoom, {
+      name,
+      description,
+      category: 'other',
+      feeKobo: 0,
+    });
+
+    expect([shop.name, item.title, room.description]).toEqual([name, title, description]);
+  },
+);
+
+test('an order of the largest price, quantity and line count has an exact total', async () => {
+  const { member, shop, createItem } = server.scenario;
+  const items = await inParallel(50, () => createItem({ priceKobo: 500_000_000, stock: 9_999 }));
+  const lines = items.map(({ id }) => ({ itemId: id, qty: 9_999 }));
+
+  const order = await member.call(routes.placeOrder, {
+    clientId: randomUUID(),
+    shopId: shop.id,
+    lines,
+  });
+
+  expect(order.totalKobo).toBe(249_975_000_000_000);
 });
