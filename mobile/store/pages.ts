@@ -21,3 +21,10 @@ export function replaceItem<Item extends { id: string }>(draft: Paged<Item>, ite
   }
   return false;
 }
+
+/** Inserts `item` into a newest-first list, unless it belongs on a page that is not loaded. */
+export function insertItem<Item extends { createdAt: string }>(draft: Paged<Item>, item: Item) {
+  const isOlder = (other: Item) => other.createdAt <= item.createdAt;
+  const page = draft.pages.find(({ items, nextCursor }) => items.some(isOlder) || !nextCursor);
+  page?.items.splice(page.items.filter((other) => !isOlder(other)).length, 0, item);
+}

@@ -78,6 +78,7 @@ export function ConfirmWithPin({ request, refusal, busy, onPay, onReturn }: Conf
               <PinPad
                 // Digits typed for one total must not finish paying another.
                 key={quote.totalKobo}
+                title={busy ? 'Sending your payment…' : undefined}
                 busy={busy}
                 disabled={!online}
                 error={wrongPin ? refusal.message : undefined}

@@ -34,9 +34,12 @@ const followInList =
     const { data, isLoading } = endpoints.listCircles.select()(getState());
     const summary = itemsOf(data).find(({ id }) => id === circleId);
     if (summary && summary.version >= version) return;
-    // Only the server knows which round I owe next.
-    const someoneElses = cell && cell.userId !== selectUser(getState())?.id;
-    if (!someoneElses || isLoading || summary?.version !== version - 1) {
+    const isOwnCell = cell?.userId === selectUser(getState())?.id;
+    const startsOwnPayment =
+      isOwnCell && cell?.mark === 'processing' && cell.round === summary?.me.unpaidRound;
+    // After any other change to the user's own cell, only the server knows the next unpaid round.
+    const canPatch = cell && (!isOwnCell || startsOwnPayment);
+    if (!canPatch || isLoading || summary?.version !== version - 1) {
       dispatch(util.invalidateTags(['Circles']));
       return;
     }
@@ -44,6 +47,7 @@ const followInList =
       ...summary,
       version,
       ...(tally && cell.round === summary.currentRound && { tally }),
+      ...(startsOwnPayment && { me: { ...summary.me, processing: true } }),
     };
     dispatch(
       util.updateQueryData('listCircles', undefined, (draft) => void replaceItem(draft, changed)),

@@ -1,3 +1,4 @@
+import { prefillFromList } from '../prefill';
 import type { StoreArea } from '../types';
 import { marketApi, stockChanged } from './api';
 
@@ -19,6 +20,7 @@ const { getMyShop, getShop, listShops, listShopItems, saveShop } = marketApi.end
 export const marketStore: StoreArea = {
   savedQueries: [getMyShop, getShop, listShops, listShopItems],
   listen({ onEvent, startListening }) {
+    prefillFromList(startListening, getShop, listShops);
     onEvent('order:update', (order, { dispatch }) => {
       if (order.state !== 'pending') dispatch(stockChanged(order.shopId));
       if (order.state === 'completed') dispatch(marketApi.util.invalidateTags(['Shops']));

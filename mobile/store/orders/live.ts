@@ -1,6 +1,6 @@
 import { awaitsRefundAnswer, type Order, type OrderQuery, type OrderRole } from '@zagaye/contract';
 import type { Pages } from '../endpoints';
-import { itemsOf, replaceItem } from '../pages';
+import { insertItem, itemsOf, replaceItem } from '../pages';
 import { selectUser } from '../session';
 import type { AppThunk } from '../types';
 import { ordersApi } from './api';
@@ -13,8 +13,8 @@ export const cacheOrders = (orders: Order[]) =>
     orders.map((order) => ({ endpointName: 'getOrder', arg: { id: order.id }, value: order })),
   );
 
-/** Puts the order in, or takes it out, as the server would if the list were fetched again. */
-function refile(list: Pages<Order>, { state, search }: Partial<OrderQuery>, order: Order) {
+/** Inserts, replaces or removes `order`, so that `list` matches what a refetch would return. */
+function updateOrderList(list: Pages<Order>, { state, search }: Partial<OrderQuery>, order: Order) {
   const listed = itemsOf(list).find(({ id }) => id === order.id);
   if (listed && listed.version > order.version) return;
 
@@ -26,11 +26,7 @@ function refile(list: Pages<Order>, { state, search }: Partial<OrderQuery>, orde
     return;
   }
   // Only the server knows what a search matches.
-  if (replaceItem(list, order) || search) return;
-
-  const isOlder = (other: Order) => other.createdAt <= order.createdAt;
-  const page = list.pages.find(({ items, nextCursor }) => items.some(isOlder) || !nextCursor);
-  page?.items.splice(page.items.filter((other) => !isOlder(other)).length, 0, order);
+  if (!replaceItem(list, order) && !search) insertItem(list, order);
 }
 
 /** Brings everything that shows an order up to date, from an event or a reply. */
@@ -45,7 +41,9 @@ export const orderChanged =
 
     for (const filter of util.selectCachedArgsForQuery(state, 'listOrders')) {
       if (!filter || filter.role !== role) continue;
-      dispatch(util.updateQueryData('listOrders', filter, (list) => refile(list, filter, latest)));
+      dispatch(
+        util.updateQueryData('listOrders', filter, (list) => updateOrderList(list, filter, latest)),
+      );
       // A reply already on its way may be older than this change.
       if (endpoints.listOrders.select(filter)(state).isLoading) {
         dispatch(util.invalidateTags(['Orders']));

@@ -1,6 +1,6 @@
 import { toFailure } from '@/services/api/failure';
-import { api } from '../api';
 import { isPaged } from '../pages';
+import { prefillQuery } from '../prefill';
 import type { AppThunk, CacheEntry, Listeners } from '../types';
 import { replyForgotten, replySaved, savedReplyKey, selectSavedReply } from './saved-replies';
 
@@ -8,12 +8,6 @@ const firstPageOf = (data: unknown) =>
   isPaged(data) && data.pages.length > 1
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
-
-// The base API's types know none of the endpoints that areas inject.
-const setData = ({ endpointName, originalArgs }: CacheEntry, value: unknown) =>
-  api.util.patchQueryData(endpointName as never, originalArgs as never, [
-    { op: 'replace', path: [], value },
-  ]);
 
 const mirror =
   (endpointName: string, entry: CacheEntry): AppThunk =>
@@ -24,7 +18,7 @@ const mirror =
     if (toFailure(entry.error).code === 'not_found') {
       if (saved) dispatch(replyForgotten(key));
     } else if (entry.data === undefined) {
-      if (saved) dispatch(setData(entry, saved.data));
+      if (saved) dispatch(prefillQuery(entry, saved.data));
     } else {
       const fetchedAt = Math.max(entry.fulfilledTimeStamp ?? 0, saved?.fetchedAt ?? 0);
       if (!fetchedAt || (entry.data === saved?.data && fetchedAt === saved?.fetchedAt)) return;

@@ -1,3 +1,4 @@
+import { prefillFromList } from '../prefill';
 import type { StoreArea } from '../types';
 import { roomsApi } from './api';
 
@@ -14,11 +15,14 @@ export const {
   useUpdateRoomMutation,
 } = roomsApi;
 
+const { getRoom, listRooms } = roomsApi.endpoints;
+
 const standingChanged = () => roomsApi.util.invalidateTags(['Rooms']);
 
 export const roomsStore: StoreArea = {
-  savedQueries: [roomsApi.endpoints.listRooms, roomsApi.endpoints.getRoom],
-  listen({ onEvent }) {
+  savedQueries: [listRooms, getRoom],
+  listen({ onEvent, startListening }) {
+    prefillFromList(startListening, getRoom, listRooms);
     onEvent('payment:update', (payment, { dispatch }) => {
       if (payment.purpose === 'room_fee') dispatch(standingChanged());
     });

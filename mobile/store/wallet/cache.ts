@@ -1,23 +1,51 @@
 import type { Payment } from '@zagaye/contract';
+import { insertItem, itemsOf, replaceItem } from '../pages';
 import type { AppThunk } from '../types';
-import { walletApi } from './api';
+import { ALL_PAYMENTS_TAG, BALANCE_TAG, FILTERED_PAYMENTS_TAG, walletApi } from './api';
 
-const STAGE: Record<Payment['state'], number> = {
+const { endpoints, util } = walletApi;
+
+const STATE_RANK: Record<Payment['state'], number> = {
   processing: 0,
   succeeded: 1,
   failed: 1,
   reversed: 2,
 };
 
-/** Takes in a payment from a reply or an event. They can cross, so it never goes back a stage. */
-export const paymentHeard =
+const supersedes = (payment: Payment, cached: Payment | undefined) =>
+  !cached || STATE_RANK[payment.state] > STATE_RANK[cached.state];
+
+/** The Wallet tab keeps the unfiltered list mounted, and a refetch would load every page of it. */
+const updateHistory =
   (payment: Payment): AppThunk =>
   (dispatch, getState) => {
-    const arg = { id: payment.id };
-    const known = walletApi.endpoints.getPayment.select(arg)(getState()).data;
-    if (known && STAGE[known.state] >= STAGE[payment.state]) return;
+    const { data, isSuccess } = endpoints.listPayments.select({})(getState());
+    // A reply in flight may predate the payment, and would overwrite a patch.
+    if (!isSuccess) {
+      dispatch(util.invalidateTags([ALL_PAYMENTS_TAG]));
+      return;
+    }
+    if (
+      !supersedes(
+        payment,
+        itemsOf(data).find(({ id }) => id === payment.id),
+      )
+    )
+      return;
     dispatch(
-      walletApi.util.upsertQueryEntries([{ endpointName: 'getPayment', arg, value: payment }]),
+      util.updateQueryData('listPayments', {}, (list) => {
+        if (!replaceItem(list, payment)) insertItem(list, payment);
+      }),
     );
-    dispatch(walletApi.util.invalidateTags(['Wallet']));
+  };
+
+/** Caches a payment from a reply or an event. They can arrive in any order. */
+export const cachePayment =
+  (payment: Payment): AppThunk =>
+  (dispatch, getState) => {
+    dispatch(updateHistory(payment));
+    const arg = { id: payment.id };
+    if (!supersedes(payment, endpoints.getPayment.select(arg)(getState()).data)) return;
+    dispatch(util.upsertQueryEntries([{ endpointName: 'getPayment', arg, value: payment }]));
+    dispatch(util.invalidateTags([BALANCE_TAG, FILTERED_PAYMENTS_TAG]));
   };

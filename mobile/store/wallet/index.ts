@@ -1,10 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { appForegrounded, socketConnected } from '../connection';
+import { prefillFromList } from '../prefill';
 import type { StoreArea } from '../types';
 import { walletApi } from './api';
 import { attemptsSlice } from './attempts';
 import { balanceVisibilitySlice } from './balance-visibility';
-import { paymentHeard } from './cache';
+import { cachePayment } from './cache';
 import { lookUpAttempts } from './paying';
 
 export {
@@ -24,7 +25,8 @@ export const walletStore: StoreArea = {
   savedQueries: [getWallet, listPayments, getPayment, listBanks],
   persistedSlices: [attemptsSlice, balanceVisibilitySlice],
   listen({ onEvent, startListening }) {
-    onEvent('payment:update', (payment, { dispatch }) => dispatch(paymentHeard(payment)));
+    prefillFromList(startListening, getPayment, listPayments);
+    onEvent('payment:update', (payment, { dispatch }) => dispatch(cachePayment(payment)));
     startListening({
       matcher: isAnyOf(socketConnected, appForegrounded),
       effect: (_, { dispatch }) => dispatch(lookUpAttempts()),

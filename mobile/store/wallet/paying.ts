@@ -10,7 +10,7 @@ import {
   selectAttempts,
   type Attempt,
 } from './attempts';
-import { paymentHeard } from './cache';
+import { cachePayment } from './cache';
 
 const RESEND_AFTER_MS = 3_000;
 // "Unavailable" is not among them: the server says that only before it has taken anything.
@@ -33,7 +33,7 @@ export const lookUpAttempts =
       const found = await api.call(routes.listPayments, { idempotencyKey }).catch(() => null);
       if (!found || keysBeingSent.has(idempotencyKey)) continue;
       const [payment] = found.items;
-      if (payment) dispatch(paymentHeard(payment));
+      if (payment) dispatch(cachePayment(payment));
       dispatch(attemptLookedUp({ idempotencyKey, paymentId: payment?.id ?? null }));
     }
   };
@@ -77,7 +77,7 @@ export const sendPayment =
       let payment = await sendOnce();
       while (!payment && screen.isOpen()) payment = await sendOnce();
 
-      if (payment) dispatch(paymentHeard(payment));
+      if (payment) dispatch(cachePayment(payment));
       if (screen.isOpen()) dispatch(attemptClosed(idempotencyKey));
       return payment;
     } catch (refusal) {

@@ -61,6 +61,20 @@ test("another member's payment changes the card with no request", async () => {
   expect(phone.api.callsTo(routes.listCircles)).toHaveLength(requests);
 });
 
+test('my own payment shows as processing with no request', async () => {
+  const { phone, circles } = await openList([{ currentRound: 5 }, { unpaidRound: 5 }]);
+  const requestCount = phone.api.callsTo(routes.listCircles).length;
+
+  await phone.receive('circle:update', {
+    circleId: circles[0].id,
+    version: 11,
+    cell: { round: 5, userId: phone.user.id, state: 'due', mark: 'processing' },
+  });
+
+  expect(screen.getByText('Processing')).toBeOnTheScreen();
+  expect(phone.api.callsTo(routes.listCircles)).toHaveLength(requestCount);
+});
+
 test('short names always tell members apart', () => {
   expect(
     shortNames([
