@@ -9,6 +9,9 @@ export const mediaUrl = z
   .string(NOT_UPLOADED)
   .regex(/^\/media\/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, NOT_UPLOADED);
 
+const MediaSize = z.enum(['icon', 'thumb', 'full']);
+export type MediaSize = z.infer<typeof MediaSize>;
+
 export const mediaRoutes = {
   uploadMedia: {
     method: 'POST',
@@ -22,7 +25,7 @@ export const mediaRoutes = {
     path: '/media/:id',
     summary: 'Download an upload, or a range of it',
     params: byId,
-    input: z.object({ size: z.enum(['thumb', 'full']).default('full') }),
+    input: z.object({ size: MediaSize.default('full') }),
     produces: 'application/octet-stream',
   },
 } as const satisfies Routes;

@@ -1,6 +1,6 @@
 export { useAppNavigation } from './useAppNavigation';
 export { useMe } from './useMe';
-export { useMediaSource } from './useMediaSource';
+export { useMediaSource, useThumbnailSource } from './useMediaSource';
 export { useNow } from './useNow';
 export { useOnline } from './useOnline';
 export { usePagedItems } from './usePagedItems';

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '@/components/ui';
-import { useMediaSource, useOnline } from '@/hooks';
+import { useOnline, useThumbnailSource } from '@/hooks';
 import { useStyles, useTheme, type Theme } from '@/theme';
 
 interface PhotoProps {
@@ -24,10 +24,10 @@ interface PhotoProps {
 export function Photo({ url, size, label, localUri, icon = 'image-outline', style }: PhotoProps) {
   const { thumbnail } = useTheme().sizes;
   const styles = useStyles(createStyles);
-  const uploaded = useMediaSource(url, 'thumb');
   const online = useOnline();
   const [hasFailed, setHasFailed] = useState(false);
   const side = typeof size === 'number' ? size : thumbnail[size];
+  const uploaded = useThumbnailSource(url, side);
   const source = localUri ?? uploaded;
   return (
     <View style={[styles.frame, { width: side, height: side }, style]}>

@@ -1,7 +1,8 @@
 import type { Person } from '@zagaye/contract';
 import type { ComponentProps } from 'react';
 import { Avatar } from '@/components/ui';
-import { useMediaSource } from '@/hooks';
+import { useThumbnailSource } from '@/hooks';
+import { useTheme } from '@/theme';
 
 interface PersonAvatarProps {
   /** Shown by photo, or by initials without one. */
@@ -9,7 +10,7 @@ interface PersonAvatarProps {
   size?: ComponentProps<typeof Avatar>['size'];
 }
 
-export function PersonAvatar({ person, size }: PersonAvatarProps) {
-  const source = useMediaSource(person.photoUrl, 'thumb');
+export function PersonAvatar({ person, size = 'md' }: PersonAvatarProps) {
+  const source = useThumbnailSource(person.photoUrl, useTheme().sizes.avatar[size]);
   return <Avatar name={person.displayName} size={size} source={source} />;
 }

@@ -42,7 +42,7 @@ export const chatArea: Area = {
     ),
     endpoint(routes.getMedia, async (ctx, { userId, input, request, response }) => {
       const upload = await visibleUpload(ctx, userId, input.id);
-      await sendUpload(ctx, upload, { thumbnail: input.size === 'thumb', request, response });
+      await sendUpload(ctx, upload, { mediaSize: input.size, request, response });
     }),
 
     endpoint(routes.listGroupMembers, (ctx, { userId, input }) => listMembers(ctx, userId, input)),

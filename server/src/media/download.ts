@@ -1,23 +1,29 @@
 import { once } from 'node:events';
 import { pipeline } from 'node:stream/promises';
-import { DAY_MS } from '@zagaye/contract';
+import { DAY_MS, type MediaSize } from '@zagaye/contract';
 import type { Request, Response } from 'express';
 import type { Context } from '../platform/context';
 import type { uploads } from './tables';
-import { thumbnailKey } from './urls';
+import { iconKey, thumbnailKey } from './urls';
 
 const CACHE_SECONDS = (365 * DAY_MS) / 1000;
+
+type Upload = typeof uploads.$inferSelect;
+
+/** A voice note has only its full size. */
+function selectStoredFile({ id, size, thumbnailSize, iconSize }: Upload, mediaSize: MediaSize) {
+  if (mediaSize === 'icon' && iconSize) return { key: iconKey(id), size: iconSize };
+  if (mediaSize === 'thumb' && thumbnailSize) return { key: thumbnailKey(id), size: thumbnailSize };
+  return { key: id, size };
+}
 
 /** Sends an upload, or the one range asked for: an iPhone plays no audio without ranges. */
 export async function sendUpload(
   ctx: Context,
-  upload: typeof uploads.$inferSelect,
-  { thumbnail, request, response }: { thumbnail: boolean; request: Request; response: Response },
+  upload: Upload,
+  { mediaSize, request, response }: { mediaSize: MediaSize; request: Request; response: Response },
 ) {
-  const [key, size] =
-    thumbnail && upload.thumbnailSize
-      ? [thumbnailKey(upload.id), upload.thumbnailSize]
-      : [upload.id, upload.size];
+  const { key, size } = selectStoredFile(upload, mediaSize);
 
   const ranges = request.range(size, { combine: true });
   if (ranges === -1) {

@@ -2,7 +2,7 @@ import { eq, isNull } from 'drizzle-orm';
 import type { Tx } from '../platform/context';
 import { type Sweep, wake } from '../platform/sweeps';
 import { uploads } from './tables';
-import { thumbnailKey } from './urls';
+import { iconKey, thumbnailKey } from './urls';
 
 /** The row goes last, so a crash midway leaves the file to the next run. */
 export const eraseDisownedUploads: Sweep = {
@@ -14,7 +14,7 @@ export const eraseDisownedUploads: Sweep = {
       .where(isNull(uploads.ownerId))
       .limit(100);
     for (const { id } of disowned) {
-      await Promise.all([ctx.media.remove(id), ctx.media.remove(thumbnailKey(id))]);
+      await Promise.all([id, thumbnailKey(id), iconKey(id)].map((key) => ctx.media.remove(key)));
       await ctx.db.delete(uploads).where(eq(uploads.id, id));
     }
     return disowned.length;

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { Refusal } from '../platform/refusal';
 
 const THUMBNAIL_EDGE_PIXELS = 480;
+const ICON_EDGE_PIXELS = 192;
 
 // Only the decoders for what cameras and galleries make ever see a stranger's bytes.
 const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG\r\n|RIFF.{4}WEBP)/s;
@@ -15,7 +16,7 @@ const toJpeg = (bytes: Buffer, edge: number, quality: number) =>
     .jpeg({ quality, progressive: true })
     .toBuffer();
 
-/** An upright JPEG with no metadata, and its thumbnail. Undefined if the bytes are no photo. */
+/** An upright JPEG with no metadata, its thumbnail and its icon. Undefined if the bytes are no photo. */
 export async function readPhoto(sent: Buffer) {
   if (!JPEG_PNG_OR_WEBP.test(sent.toString('latin1', 0, 12))) return undefined;
   const header = await sharp(sent, { limitInputPixels: false })
@@ -33,5 +34,6 @@ export async function readPhoto(sent: Buffer) {
     throw new Refusal('invalid_input', 'That photo is damaged. Choose another.');
   });
   const thumbnail = await toJpeg(bytes, THUMBNAIL_EDGE_PIXELS, 65);
-  return { kind: 'photo', contentType: 'image/jpeg', bytes, thumbnail } as const;
+  const icon = await toJpeg(bytes, ICON_EDGE_PIXELS, 65);
+  return { kind: 'photo', contentType: 'image/jpeg', bytes, thumbnail, icon } as const;
 }

@@ -12,6 +12,7 @@ export const uploads = pgTable(
     contentType: text().notNull(),
     size: integer().notNull(),
     thumbnailSize: integer(),
+    iconSize: integer(),
     durationSec: integer(),
     /** Shown on an item, a room or a profile, so anyone signed in may fetch it. */
     published: boolean().notNull().default(false),

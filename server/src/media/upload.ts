@@ -8,7 +8,7 @@ import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { readPhoto } from './photo';
 import { uploads } from './tables';
-import { thumbnailKey, urlOfUpload } from './urls';
+import { iconKey, thumbnailKey, urlOfUpload } from './urls';
 import { readVoiceNote } from './voice-note';
 
 const UPLOADS: Allowance = {
@@ -48,6 +48,7 @@ interface CheckedFile {
   contentType: string;
   bytes: Buffer;
   thumbnail?: Buffer;
+  icon?: Buffer;
   durationSec?: number | null;
 }
 
@@ -64,15 +65,17 @@ async function storeUpload(ctx: Context, ownerId: string, sent: Buffer): Promise
   }
 
   const id = randomUUID();
-  const { bytes, thumbnail, ...facts } = file;
+  const { bytes, thumbnail, icon, ...metadata } = file;
   await ctx.media.put(id, bytes);
   if (thumbnail) await ctx.media.put(thumbnailKey(id), thumbnail);
+  if (icon) await ctx.media.put(iconKey(id), icon);
   await ctx.db.insert(uploads).values({
-    ...facts,
+    ...metadata,
     id,
     ownerId,
     size: bytes.length,
     thumbnailSize: thumbnail?.length,
+    iconSize: icon?.length,
     createdAt: ctx.clock.now(),
   });
   return urlOfUpload(id);

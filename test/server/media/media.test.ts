@@ -37,6 +37,7 @@ test('a sideways photo with GPS data is served upright, shrunk and without it', 
   for (const [path, width, height] of [
     [url, 1200, 1600],
     [`${url}?size=thumb`, 360, 480],
+    [`${url}?size=icon`, 144, 192],
   ] as const) {
     const { body, headers } = await ada.request(path);
     const served = await sharp(body).metadata();
