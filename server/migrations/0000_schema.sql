@@ -213,6 +213,7 @@ CREATE TABLE "uploads" (
 	"content_type" text NOT NULL,
 	"size" integer NOT NULL,
 	"thumbnail_size" integer,
+	"icon_size" integer,
 	"duration_sec" integer,
 	"published" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
