@@ -8,15 +8,15 @@ import { promisify } from 'node:util';
 import { naira, routes } from '@zagaye/contract';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { BANK_CREDENTIALS, BANK_NAME, BANK_PATH } from '../../dev/server/bank/terms';
+import { BANK_CREDENTIALS, BANK_PATH } from '../../dev/server/bank/terms';
 import { createConsoleClient } from '../../dev/server/client/console';
 import { createClient, newPhone, signUp } from '../../dev/server/client/member';
-import { TEST_LOGINS } from '../../dev/server/seed/cast';
 import { startStandIns } from '../../dev/server/stand-ins';
 import { Settings } from '../../server/src/config';
 import { createLogger } from '../../server/src/platform/log';
 import { startMailServer, startSmsGateway } from '../support/server/gateways';
 import { createScratchDatabase } from '../support/server/world';
+import { findDevOnlyStrings } from './dev-only';
 
 const checkout = path.join(__dirname, '../..');
 const run = (command, cwd, env = {}) =>
@@ -93,21 +93,7 @@ test('the build holds only the server and the contract', async () => {
     expect(sources.filter((source) => !/^\.\.\/(server|contract)\//.test(source))).toEqual([]);
   }
 
-  const entries = await readdir(path.join(checkout, 'dist'), {
-    recursive: true,
-    withFileTypes: true,
-  });
-  const files = entries.filter((entry) => entry.isFile());
-  const built = (
-    await Promise.all(files.map((file) => readFile(path.join(file.parentPath, file.name))))
-  ).join();
-  const devOnly = [
-    BANK_NAME,
-    'practice_bank',
-    'practice-',
-    ...Object.values(TEST_LOGINS).flatMap(({ name, phone, bvn }) => [name, phone.slice(4), bvn]),
-  ];
-  expect(devOnly.filter((text) => built.includes(text))).toEqual([]);
+  expect(await findDevOnlyStrings(path.join(checkout, 'dist'))).toEqual([]);
 
   const installed = await readdir(path.join(folder, 'node_modules'));
   const tools = ['expo', 'react', 'vitest', 'tsx', 'esbuild', 'drizzle-kit', '@zagaye'];

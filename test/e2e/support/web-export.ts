@@ -1,8 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync, rmSync, statSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { DAY_MS } from '@zagaye/contract';
+import { exportApp } from '../../support/expo-export';
 
 /** The port that the export calls. Nothing listens there: the browser maps it to a test's server. */
 export const EXPORTED_API_PORT = 4999;
@@ -32,28 +32,20 @@ function removeOldExports() {
   }
 }
 
-/** The folder of the dev app's web build, which is made again only when its sources change. */
-export function exportWebApp() {
-  const folder = join(EXPORTS, hashOfSources());
-  if (existsSync(folder)) return folder;
+/** Returns the directory of the dev entry's web export, which is cached by a hash of its sources. */
+export async function exportWebApp() {
+  const directory = join(EXPORTS, hashOfSources());
+  if (existsSync(directory)) return directory;
 
-  const draft = `${folder}-${process.pid}`;
-  execFileSync(
-    'npx',
-    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', draft],
-    {
-      cwd: join(ROOT, 'dev'),
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_PUBLIC_API_PORT: String(EXPORTED_API_PORT),
-      },
-      stdio: 'pipe',
-      encoding: 'utf8',
-    },
-  );
-  if (!existsSync(folder)) renameSync(draft, folder);
+  const temporaryDirectory = `${directory}-${process.pid}`;
+  await exportApp({
+    project: 'dev',
+    platforms: ['web'],
+    outputDirectory: temporaryDirectory,
+    flags: ['--no-minify', '--source-maps'],
+    env: { EXPO_PUBLIC_API_PORT: String(EXPORTED_API_PORT) },
+  });
+  if (!existsSync(directory)) renameSync(temporaryDirectory, directory);
   removeOldExports();
-  return folder;
+  return directory;
 }
