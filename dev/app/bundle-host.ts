@@ -1,4 +1,8 @@
-import Constants from 'expo-constants';
+import { NativeModules } from 'react-native';
 
-/** The computer that served this bundle, which also runs the dev server. */
-export const bundleHost = () => Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+/**
+ * Returns the host that served this bundle, which also runs the dev server. The manifest's
+ * `hostUri` is set only in Expo Go; the bundle URL is also set in a debug build.
+ */
+export const getBundleHost = () =>
+  new URL(NativeModules.SourceCode.getConstants().scriptURL).hostname;

@@ -1,1 +1,1 @@
-export const bundleHost = () => location.hostname;
+export const getBundleHost = () => location.hostname;

@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/createApp';
 import { createServices } from '@/services/create-services';
-import { bundleHost } from './bundle-host';
+import { getBundleHost } from './bundle-host';
 import { createLocalPush } from './local-push';
 
 const port = process.env.EXPO_PUBLIC_API_PORT ?? '4000';
-const services = createServices(`http://${bundleHost()}:${port}`);
+const services = createServices(`http://${getBundleHost()}:${port}`);
 
 registerRootComponent(createApp({ ...services, push: createLocalPush(services.realtime) }));

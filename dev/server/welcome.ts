@@ -7,7 +7,7 @@ function phoneAddresses(appPort: number) {
     .flat()
     .find((network) => network?.family === 'IPv4' && !network.internal)?.address;
   return host
-    ? `http://${host}:${appPort} in a browser, or exp://${host}:${appPort} in Expo Go`
+    ? `http://${host}:${appPort} in a browser, or exp://${host}:${appPort} in Expo Go on Android`
     : 'connect this computer to a network first';
 }
 
