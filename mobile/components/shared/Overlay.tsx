@@ -61,7 +61,10 @@ function OverlayWindow({ label, placement, onClose, children }: OverlayProps) {
   // iOS presents one Modal at a time and drops the second, such as a question asked from a sheet.
   if (Platform.OS === 'ios')
     return (
-      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{layer}</FullWindowOverlay>
+      // Unlike Modal, it lets touches bubble to React ancestors, such as a message's long press.
+      <View onStartShouldSetResponder={() => true} style={styles.touchBoundary}>
+        <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{layer}</FullWindowOverlay>
+      </View>
     );
   return (
     <Modal
@@ -81,6 +84,7 @@ function OverlayWindow({ label, placement, onClose, children }: OverlayProps) {
 
 const createStyles = ({ colors, sizes }: Theme) =>
   StyleSheet.create({
+    touchBoundary: { position: 'absolute' },
     scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
     column: { flex: 1, width: '100%', maxWidth: sizes.column, pointerEvents: 'box-none' },
     bottom: { justifyContent: 'flex-end' },

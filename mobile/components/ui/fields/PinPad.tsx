@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { haptics, listenForKeys } from '@/services/device';
 import { useStyles, type Theme } from '@/theme';
 import { Icon } from '../Icon';
@@ -56,6 +56,8 @@ export function PinPad({
     if (key === ERASE || /^\d$/.test(key)) press(key);
   });
   useEffect(() => listenForKeys((key) => onHardwareKey(key)), []);
+  // A text field on the previous screen may still have focus, and its keyboard would cover the pad.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const slot = [styles.slot, !short && styles.tall];
   const digitKey = (digit: string) => (
