@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 // Release builds for Android and iOS block cleartext HTTP. Localhost is for trying the web build.
-const ALLOWED_API_URL = /^(https:\/\/[^\s/?#]+|http:\/\/localhost(:\d+)?)(\/[^\s?#]*)?$/;
+const ALLOWED_API_URL = /^(https:\/\/[^\s/?#]+|http:\/\/(\w+\.)?localhost(:\d+)?)(\/[^\s?#]*)?$/;
 
 module.exports = () => {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';

@@ -16,7 +16,7 @@ import { startWorld } from '../support/server/world';
 import { findDevOnlyStrings } from './dev-only';
 
 const PLATFORMS = ['android', 'ios', 'web'];
-const API_HOST = `localhost:${EXPORTED_API_PORT}`;
+const API_HOST = `${APP_URL.hostname}:${EXPORTED_API_PORT}`;
 // With an empty cache, Metro transforms every module once for each platform.
 const EXPORT_TIMEOUT_MS = 1_200_000;
 
@@ -27,7 +27,8 @@ const exportProductionApp = (apiUrl, directory) =>
     project: 'mobile',
     platforms: PLATFORMS,
     outputDirectory: directory,
-    flags: ['--no-bytecode', '--source-maps'],
+    // Minifying is slow, and does not change which modules are bundled.
+    flags: ['--no-bytecode', '--no-minify', '--source-maps'],
     env: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_PUBLIC_SENTRY_DSN: undefined },
   });
 

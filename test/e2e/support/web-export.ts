@@ -10,7 +10,7 @@ export const EXPORTED_API_PORT = 4999;
 const ROOT = resolve(__dirname, '../../..');
 const EXPORTS = join(ROOT, '.cache/web');
 const SOURCES = ['contract', 'mobile', 'dev/app', 'dev/app.config.ts', 'package-lock.json'];
-const NOT_SOURCE = /^(\.|node_modules$|dist$)|\.tsbuildinfo$/;
+const NOT_SOURCE = /^(\.|node_modules$|dist$|android$|ios$)|\.tsbuildinfo$/;
 
 function filesUnder(path: string): string[] {
   if (!statSync(path).isDirectory()) return [path];
