@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import type { AppThunk } from '../types';
 import {
   appBackgrounded,
@@ -15,10 +15,13 @@ import {
 export const watchServices =
   (): AppThunk<() => void> =>
   (dispatch, getState, { realtime, connectivity }) => {
-    const appState = AppState.addEventListener('change', (status) => {
+    function handleAppState(status: AppStateStatus) {
       if (status === 'background') dispatch(appBackgrounded());
       if (status === 'active' && !selectForeground(getState())) dispatch(appForegrounded());
-    });
+    }
+    // The store outlives an Android activity, so it may have missed a change while unmounted.
+    handleAppState(AppState.currentState);
+    const appState = AppState.addEventListener('change', handleAppState);
     const unsubscribers = [
       () => appState.remove(),
       realtime.onEvent((event) => dispatch(eventReceived(event))),
