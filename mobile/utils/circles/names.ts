@@ -2,7 +2,7 @@
 const TITLE =
   /^(mama|iya|baba|papa|alhaj[ia]|hajiy?a|mall?am|chief|madam|oga|aunt(y|ie)|uncle|sister|brother|pastor|mrs?|miss|dr)\.?$/i;
 
-/** "Bisi Adeyemi" is Bisi, and "Mama Nkechi Stores" is Mama Nkechi. */
+/** "Lola Ajayi" is Lola, and "Mama Nkechi Stores" is Mama Nkechi. */
 export function firstName(displayName: string): string {
   const words = displayName.split(' ');
   return words.slice(0, TITLE.test(words[0]!) ? 2 : 1).join(' ');
