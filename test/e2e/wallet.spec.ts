@@ -143,3 +143,12 @@ test('offline, the wallet opens from the cache with its age, and payments are of
   await goOnline(page);
   await expect(button(page, 'Send')).toBeEnabled();
 });
+
+test('the whole PIN pad is visible on a 320 × 568 screen', async ({ world, phones }) => {
+  const { bola, page } = await payerAndFriend(world, phones);
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await confirmTransfer(page, bola, '500');
+
+  await expect(page.getByRole('group', { name: 'PIN pad' })).toBeInViewport({ ratio: 1 });
+});

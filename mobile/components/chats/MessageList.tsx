@@ -11,6 +11,7 @@ import { useThread } from '@/hooks/chats/useThread';
 import { selectUnsent } from '@/store/chats/outbox';
 import { useAppSelector } from '@/store/hooks';
 import { useStyles, type Theme } from '@/theme';
+import { isReachable } from '@/utils/chats';
 import { formatRelativeDay } from '@/utils/dates';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
@@ -56,7 +57,7 @@ export function MessageList({ chat }: { chat: Conversation }) {
       <EmptyState
         icon="chatbubble-ellipses-outline"
         title="No messages yet"
-        message="Say hello below."
+        message={isReachable(chat) ? 'Say hello below.' : undefined}
       />
     );
   }

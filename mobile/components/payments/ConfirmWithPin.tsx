@@ -1,6 +1,6 @@
 import { PIN_RULES, type QuoteRequest, type Quote } from '@zagaye/contract';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { Banner, PinPad, QueryState, Stack, TextLink } from '@/components/ui';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Banner, PinPad, QueryState, Screen, Stack, TextLink } from '@/components/ui';
 import { useAppNavigation, useOnline } from '@/hooks';
 import { usePinLock } from '@/hooks/profile/usePinLock';
 import { useQuotePaymentQuery } from '@/store/wallet';
@@ -8,7 +8,17 @@ import { isOutcomeUnknown, type Failure } from '@/utils/errors';
 import { QuoteSummary } from './QuoteSummary';
 import { RefusalNotice } from './RefusalNotice';
 
+const PIN_LOCKED = {
+  code: 'pin_locked',
+  message: `Too many wrong PINs. Payments are locked for ${PIN_RULES.lockMinutes} minutes.`,
+};
+const TOTAL_CHANGED = {
+  code: 'amount_changed',
+  message: 'The total has changed. Check it before you pay.',
+};
+
 interface ConfirmWithPinProps {
+  header: ReactNode;
   request: QuoteRequest;
   /** Why the last PIN paid nothing. */
   refusal?: Failure;
@@ -19,79 +29,84 @@ interface ConfirmWithPinProps {
   onReturn: () => void;
 }
 
-/** The server's price, and under it the PIN pad or whatever stands in the way. */
-export function ConfirmWithPin({ request, refusal, busy, onPay, onReturn }: ConfirmWithPinProps) {
+/** The quote, with the PIN pad fixed below it so that every key is visible on a small screen. */
+export function ConfirmWithPin({
+  header,
+  request,
+  refusal,
+  busy,
+  onPay,
+  onReturn,
+}: ConfirmWithPinProps) {
   const navigation = useAppNavigation();
   const online = useOnline();
   const lockedUntil = usePinLock(refusal);
   const query = useQuotePaymentQuery(request, { refetchOnMountOrArgChange: true });
+  const quote = query.data;
 
-  const [firstTotal, setFirstTotal] = useState<number>();
-  if (firstTotal === undefined && query.data) setFirstTotal(query.data.totalKobo);
+  const [initialTotalKobo, setInitialTotalKobo] = useState<number>();
+  if (initialTotalKobo === undefined && quote) setInitialTotalKobo(quote.totalKobo);
 
-  const priceAgain = useEffectEvent(() => {
+  const refreshQuote = useEffectEvent(() => {
     if (query.isFetching || busy) return;
     onReturn();
     void query.refetch();
   });
-  useEffect(() => navigation.addListener('focus', () => priceAgain()), [navigation]);
+  useEffect(() => navigation.addListener('focus', () => refreshQuote()), [navigation]);
 
-  const offline = (
-    <Banner
-      tone="due"
-      icon="cloud-offline-outline"
-      message="Payments are off until you are back online."
-    />
+  async function submitPin(confirmedQuote: Quote, pin: string) {
+    const failure = await onPay(confirmedQuote, pin);
+    if (failure && failure.code !== 'wrong_pin' && navigation.isFocused()) void query.refetch();
+  }
+
+  if (query.error && !isOutcomeUnknown(query.error) && !busy) {
+    return (
+      <Screen scroll header={header}>
+        <RefusalNotice error={query.error} />
+      </Screen>
+    );
+  }
+
+  const isWrongPin = refusal?.code === 'wrong_pin';
+  const isPinRefusal = isWrongPin || refusal?.code === 'pin_locked';
+  const hasTotalChanged = quote !== undefined && quote.totalKobo !== initialTotalKobo;
+  const blockingError = lockedUntil ? { ...PIN_LOCKED, until: lockedUntil } : quote?.obstacle;
+  const notice = blockingError || (!isPinRefusal && refusal) || (hasTotalChanged && TOTAL_CHANGED);
+
+  const footer = (
+    <Stack align="center">
+      {isWrongPin || lockedUntil ? (
+        <TextLink label="Forgot PIN?" onPress={() => navigation.navigate('ForgotPin')} />
+      ) : null}
+      {quote && (busy || !blockingError) ? (
+        <PinPad
+          // Remounting clears any digits that were typed for the previous total.
+          key={quote.totalKobo}
+          title={busy ? 'Sending your payment…' : undefined}
+          busy={busy}
+          disabled={!online}
+          error={isWrongPin ? refusal.message : undefined}
+          onComplete={(pin) => submitPin(quote, pin)}
+        />
+      ) : null}
+    </Stack>
   );
-  if (query.error && !isOutcomeUnknown(query.error) && !busy)
-    return <RefusalNotice error={query.error} />;
-  if (!query.data && !online) return offline;
-
-  const lock = lockedUntil && {
-    code: 'pin_locked',
-    message: `Too many wrong PINs. Payments are locked for ${PIN_RULES.lockMinutes} minutes.`,
-    until: lockedUntil,
-  };
-  const wrongPin = refusal?.code === 'wrong_pin';
-  const shownElsewhere = wrongPin || refusal?.code === 'pin_locked';
 
   return (
-    <QueryState query={query}>
-      {(quote) => {
-        const obstacle = lock || quote.obstacle;
-        const changed = quote.totalKobo !== firstTotal && {
-          code: 'amount_changed',
-          message: 'The total has changed. Check it before you pay.',
-        };
-        const notice = obstacle || (!shownElsewhere && refusal) || changed;
-        return (
-          <>
-            <QuoteSummary quote={quote} purpose={request.purpose} />
-            {notice && !busy ? <RefusalNotice error={notice} /> : null}
-            {online ? null : offline}
-            <Stack fill align="center" justify="flex-end">
-              {wrongPin || lock ? (
-                <TextLink label="Forgot PIN?" onPress={() => navigation.navigate('ForgotPin')} />
-              ) : null}
-            </Stack>
-            {obstacle && !busy ? null : (
-              <PinPad
-                // Digits typed for one total must not finish paying another.
-                key={quote.totalKobo}
-                title={busy ? 'Sending your payment…' : undefined}
-                busy={busy}
-                disabled={!online}
-                error={wrongPin ? refusal.message : undefined}
-                onComplete={async (pin) => {
-                  const refused = await onPay(quote, pin);
-                  if (refused && refused.code !== 'wrong_pin' && navigation.isFocused())
-                    void query.refetch();
-                }}
-              />
-            )}
-          </>
-        );
-      }}
-    </QueryState>
+    <Screen scroll header={header} footer={footer}>
+      {notice && !busy ? <RefusalNotice error={notice} /> : null}
+      {online ? null : (
+        <Banner
+          tone="due"
+          icon="cloud-offline-outline"
+          message="Payments are off until you are back online."
+        />
+      )}
+      {online || quote ? (
+        <QueryState query={query}>
+          {(loadedQuote) => <QuoteSummary quote={loadedQuote} purpose={request.purpose} />}
+        </QueryState>
+      ) : null}
+    </Screen>
   );
 }

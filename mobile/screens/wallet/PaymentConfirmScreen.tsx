@@ -48,27 +48,29 @@ export function PaymentConfirmScreen({ route, navigation }: ScreenProps<'Payment
     );
   }
 
-  return (
-    <Screen scroll header={<Header title="Confirm payment" />}>
-      {paying.step === 'unanswered' ? (
-        <>
-          <Outcome
-            state="processing"
-            headline="Payment processing"
-            amountKobo={paying.amountKobo}
-            explanation="Your money is safe. The network dropped, so we are asking again. You can’t be charged twice, and if you leave we will tell you how it ended."
-          />
-          <Spinner label="Waiting for an answer" />
-        </>
-      ) : (
-        <ConfirmWithPin
-          request={request}
-          refusal={paying.step === 'asking' ? paying.refusal : undefined}
-          busy={paying.step === 'sending'}
-          onPay={pay}
-          onReturn={startOver}
+  const header = <Header title="Confirm payment" />;
+  if (paying.step === 'unanswered') {
+    return (
+      <Screen scroll header={header}>
+        <Outcome
+          state="processing"
+          headline="Payment processing"
+          amountKobo={paying.amountKobo}
+          explanation="Your money is safe. The network dropped, so we are asking again. You can’t be charged twice, and if you leave we will tell you how it ended."
         />
-      )}
-    </Screen>
+        <Spinner label="Waiting for an answer" />
+      </Screen>
+    );
+  }
+
+  return (
+    <ConfirmWithPin
+      header={header}
+      request={request}
+      refusal={paying.step === 'asking' ? paying.refusal : undefined}
+      busy={paying.step === 'sending'}
+      onPay={pay}
+      onReturn={startOver}
+    />
   );
 }
