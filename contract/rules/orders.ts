@@ -94,10 +94,23 @@ export function orderActions(order: Standing, party: OrderParty, now: Date): Ord
   });
 }
 
-/** The one action that the order is waiting for from this party, if any. */
-export function nextOrderAction(order: Standing, party: OrderParty, now: Date) {
+interface OrderHistory {
+  timeline: readonly { event: string }[];
+}
+
+/** True if the latest event in `timeline` is a refund that the bank declined or reversed. */
+export function hasUnsuccessfulRefund({ timeline }: OrderHistory) {
+  const lastEvent = timeline.at(-1)?.event;
+  return lastEvent === 'refund_failed' || lastEvent === 'refund_reversed';
+}
+
+export const isRefundOutstanding = (order: Standing & OrderHistory) =>
+  awaitsRefundAnswer(order) || hasUnsuccessfulRefund(order);
+
+/** Returns the one action that `order` is waiting for from `party`, if any. */
+export function getNextOrderAction(order: Standing & OrderHistory, party: OrderParty, now: Date) {
   const allowed = orderActions(order, party, now);
-  const steps: OrderAction[] = awaitsRefundAnswer(order)
+  const steps: OrderAction[] = isRefundOutstanding(order)
     ? ['refund']
     : ['pay', 'priceDelivery', 'ship', 'confirm'];
   return steps.find((action) => allowed.includes(action));

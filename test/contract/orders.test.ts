@@ -1,8 +1,14 @@
-import { nextOrderAction, ORDER_STATES, orderActions } from '@zagaye/contract';
+import { getNextOrderAction, ORDER_STATES, orderActions } from '@zagaye/contract';
 import { expect, test } from 'vitest';
 
 const now = new Date('2030-03-05T09:00:00Z');
-const plain = { processing: null, dueAt: null, fulfilment: 'pickup', refundRequest: null } as const;
+const plain = {
+  processing: null,
+  dueAt: null,
+  fulfilment: 'pickup',
+  refundRequest: null,
+  timeline: [],
+} as const;
 
 test.each([
   [{ state: 'pending' }, 'pay', undefined],
@@ -12,6 +18,13 @@ test.each([
   [{ state: 'paid', dueAt: now }, 'confirm', 'ship'],
   [{ state: 'paid', refundRequest: { declined: false } }, undefined, 'refund'],
   [{ state: 'paid', refundRequest: { declined: true } }, 'confirm', 'ship'],
+  [{ state: 'paid', timeline: [{ event: 'refund_failed' }] }, undefined, 'refund'],
+  [{ state: 'completed', timeline: [{ event: 'refund_reversed' }] }, undefined, 'refund'],
+  [
+    { state: 'shipped', timeline: [{ event: 'refund_failed' }, { event: 'shipped' }] },
+    'confirm',
+    undefined,
+  ],
   [{ state: 'shipped' }, 'confirm', undefined],
   [{ state: 'shipped', dueAt: now }, undefined, undefined],
   [{ state: 'completed' }, undefined, undefined],
@@ -21,8 +34,8 @@ test.each([
   "for %j the buyer's next action is %s and the seller's %s",
   (details, buyer, seller) => {
     const order = { ...plain, ...details };
-    expect(nextOrderAction(order, 'buyer', now)).toBe(buyer);
-    expect(nextOrderAction(order, 'seller', now)).toBe(seller);
+    expect(getNextOrderAction(order, 'buyer', now)).toBe(buyer);
+    expect(getNextOrderAction(order, 'seller', now)).toBe(seller);
   },
 );
 

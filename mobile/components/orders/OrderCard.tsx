@@ -1,5 +1,5 @@
 import { orderName, type Order } from '@zagaye/contract';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Card, Icon, Pill, Row, Spinner, Text, Touchable } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { useGetOrderQuery } from '@/store/orders/api';
@@ -9,11 +9,12 @@ import { NextActionButton } from './detail/NextActionButton';
 import { OrderLines } from './detail/OrderLines';
 import { OrderSteps } from './detail/OrderSteps';
 import { OrderSums } from './detail/OrderSums';
-import { remarkOn } from './remark';
+import { getOrderRemark } from './remark';
 import { useOrderControls } from './useOrderControls';
-import { statusOf } from './wording';
+import { getOrderStatus } from './wording';
 
 const LINES_SHOWN = 3;
+const COMPACT_BELOW_WIDTH = 360;
 
 /** An order in its chat. It draws the server's record, never the message's text. */
 export function OrderCard({ orderId }: { orderId: string }) {
@@ -43,7 +44,8 @@ function LiveCard({ order }: { order: Order }) {
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
   const controls = useOrderControls(order);
-  const remark = remarkOn(order, controls.party);
+  const compact = useWindowDimensions().width < COMPACT_BELOW_WIDTH;
+  const remark = getOrderRemark(order, controls.party);
 
   return (
     <>
@@ -58,7 +60,7 @@ function LiveCard({ order }: { order: Order }) {
               <Text variant="headline">{orderName(order)}</Text>
               <Icon name="chevron-forward" size="xs" tone="secondary" />
             </Row>
-            <Pill {...statusOf(order)} />
+            <Pill {...getOrderStatus(order, { compact })} />
           </Row>
           <OrderLines lines={order.lines} limit={LINES_SHOWN} />
           <OrderSums order={order} party={controls.party} />

@@ -4,7 +4,7 @@ import { Photo } from '@/components/media';
 import { ListRow, Pill, Text } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { daysUntil, formatRecent } from '@/utils/dates';
-import { countItems, otherSideOf, statusOf } from './wording';
+import { countItems, otherSideOf, getOrderStatus } from './wording';
 
 interface OrderRowProps {
   order: Order;
@@ -35,7 +35,7 @@ export function OrderRow({ order, party, now }: OrderRowProps) {
       trailing={
         <>
           <Text variant="headline">{formatNaira(order.totalKobo)}</Text>
-          <Pill {...statusOf(order)} />
+          <Pill {...getOrderStatus(order, { compact: true })} />
         </>
       }
       onPress={() => navigation.navigate('Order', { orderId: order.id })}

@@ -97,7 +97,7 @@ function Checkout({ shopId, visible, onClose, firstItemId }: ShopSheetProps) {
               {deliverTo.address}
             </Text>
             <Text variant="caption" tone="secondary">
-              The seller adds the delivery charge
+              The seller adds the charge
             </Text>
           </Stack>
           <TextLink label="Change" onPress={() => setEditingAddress(true)} />

@@ -1,5 +1,5 @@
 import {
-  nextOrderAction,
+  getNextOrderAction,
   orderActions,
   orderName,
   orderPartyOf,
@@ -88,7 +88,7 @@ export function useOrderControls(order: Order) {
   return {
     party,
     allowed: orderActions(order, party, now),
-    next: nextOrderAction(order, party, now),
+    next: getNextOrderAction(order, party, now),
     busy: cancelling.isLoading || confirming.isLoading || declining.isLoading,
     start,
     sheet: OpenSheet && <OpenSheet order={order} onClose={() => setOpen(undefined)} />,

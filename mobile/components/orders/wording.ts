@@ -1,6 +1,7 @@
 import {
   awaitsRefundAnswer,
   formatNaira,
+  isRefundOutstanding,
   type Order,
   type OrderAction,
   type OrderEvent,
@@ -24,9 +25,11 @@ const STATUS: Record<OrderState, Status> = {
   refunded: { label: 'Refunded', tone: 'neutral' },
 };
 
-export function statusOf(order: Order): Status {
+/** With `compact`, the longest label is shortened to fit beside a name or an order number. */
+export function getOrderStatus(order: Order, { compact = false } = {}): Status {
   if (order.processing === 'payment') return { label: 'Processing', tone: 'due' };
   if (order.processing === 'refund') return { label: 'Refunding', tone: 'due' };
+  if (compact && order.state === 'pending') return { ...STATUS.pending, label: 'Unpaid' };
   return awaitsRefundAnswer(order) ? { label: 'Refund asked', tone: 'late' } : STATUS[order.state];
 }
 
@@ -63,7 +66,7 @@ export const actionLabel = (order: Order, action: OrderAction): string =>
     confirm: 'Confirm receipt',
     askRefund: 'Ask for a refund',
     refund:
-      order.state === 'paid' && !awaitsRefundAnswer(order)
+      order.state === 'paid' && !isRefundOutstanding(order)
         ? 'Cancel and refund'
         : `Refund ${formatNaira(order.totalKobo)}`,
     declineRefund: 'Decline the refund',

@@ -35,7 +35,7 @@ export function TodayCard() {
           </Text>
           <Icon name="chevron-forward" size="xs" tone="secondary" />
         </Row>
-        <BigAmount size="largeTitle" kobo={today?.netKobo} />
+        {(today || !isError) && <BigAmount size="largeTitle" kobo={today?.netKobo} />}
         <Text variant="footnote" tone="secondary">
           {today
             ? describeDay(today)

@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { OfflineNotice } from '@/components/shell';
 import { periodAround, PeriodPicker, TakingsReport } from '@/components/takings';
 import { Banner, Button, Header, QueryState, Screen, useToast } from '@/components/ui';
-import { useNow, useRefresh } from '@/hooks';
+import { useNow, useOnline, useRefresh } from '@/hooks';
 import { shareTextFile } from '@/services/device';
 import { useExportSalesMutation, useGetSalesSummaryQuery } from '@/store/orders/api';
 import { errorText, toFailure } from '@/utils/errors';
 
 export function TakingsScreen() {
   const toast = useToast();
+  const online = useOnline();
   const now = useNow();
   const [period, setPeriod] = useState(() => periodAround('week', lagosDay(now)));
   const days = { from: period.from, to: period.to };
@@ -40,6 +41,7 @@ export function TakingsScreen() {
                 icon="download-outline"
                 label="Export"
                 busy={exporting}
+                disabled={!online}
                 onPress={exportCsv}
               />
             }

@@ -37,6 +37,14 @@ test("the seller's card follows events without fetching again, and ignores a lat
   expect(phone.api.callsTo(routes.getOrder)).toHaveLength(1);
 });
 
+test("after a failed refund, the seller's card offers the refund again and not shipping", async () => {
+  const order = paid(anOrder());
+  await showCard(seller, { ...order, timeline: [{ event: 'refund_failed', at: order.createdAt }] });
+
+  expect(screen.getByRole('button', { name: 'Refund ₦10,000' })).toBeEnabled();
+  expect(screen.queryByRole('button', { name: 'Mark as shipped' })).toBeNull();
+});
+
 test('a slow reply does not undo the event that overtook it', async () => {
   const order = anOrder();
   const phone = createPhone(buyer);

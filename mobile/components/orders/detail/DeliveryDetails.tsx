@@ -8,7 +8,10 @@ export function DeliveryDetails({ order }: { order: Order }) {
   if (!order.deliverTo) return null;
 
   const { address, landmark, phone } = order.deliverTo;
-  const directions = [`Landmark: ${landmark}`, `${order.buyer.displayName}, ${formatPhone(phone)}`];
+  const directions = [
+    `Landmark: ${landmark}`,
+    `${formatPhone(phone)} · ${order.buyer.displayName}`,
+  ];
   async function share() {
     const outcome = await shareText([orderName(order), address, ...directions].join('\n'));
     if (outcome === 'copied') toast.success('Address copied');

@@ -1,6 +1,7 @@
 import type { Order } from '@zagaye/contract';
 import { Button } from '@/components/ui';
 import { useOnline } from '@/hooks';
+import { awaitsDeliveryCharge } from '../remark';
 import type { OrderControls } from '../useOrderControls';
 import { actionLabel } from '../wording';
 
@@ -18,6 +19,7 @@ export function NextActionButton({ order, controls, small }: NextActionButtonPro
 
   // These can be done now, but the order is really waiting for the other side.
   const canWait =
+    (next === 'pay' && awaitsDeliveryCharge(order)) ||
     (next === 'confirm' && order.state === 'paid') ||
     (next === 'priceDelivery' && order.deliveryKobo !== null);
   return (

@@ -1,10 +1,10 @@
 import type { Order, OrderAction } from '@zagaye/contract';
 import { ActionGroup, ActionRow } from '@/components/shared';
-import { Banner, Card, Divider, Pill, Row, Text, type IconName } from '@/components/ui';
+import { Banner, Card, Divider, Pill, Row, Stack, Text, type IconName } from '@/components/ui';
 import { useAppNavigation, useOnline } from '@/hooks';
-import { remarkOn } from '../remark';
+import { getOrderRemark } from '../remark';
 import type { OrderControls } from '../useOrderControls';
-import { actionLabel, countItems, statusOf } from '../wording';
+import { actionLabel, countItems, getOrderStatus } from '../wording';
 import { DeliveryDetails } from './DeliveryDetails';
 import { OrderLines } from './OrderLines';
 import { OrderSteps } from './OrderSteps';
@@ -32,7 +32,7 @@ interface OrderDetailsProps {
 export function OrderDetails({ order, controls }: OrderDetailsProps) {
   const navigation = useAppNavigation();
   const online = useOnline();
-  const remark = remarkOn(order, controls.party);
+  const remark = getOrderRemark(order, controls.party);
   const receipts = Object.entries({
     'Payment receipt': order.paymentId,
     'Refund receipt': order.refundId,
@@ -43,11 +43,14 @@ export function OrderDetails({ order, controls }: OrderDetailsProps) {
     <>
       {remark && <Banner {...remark} />}
       <Card label="Summary">
-        <Row justify="space-between">
-          <Text variant="overline" tone="secondary">
-            {countItems(order.lines)} · {order.fulfilment === 'pickup' ? 'Pickup' : 'Delivery'}
-          </Text>
-          <Pill {...statusOf(order)} />
+        <Row>
+          <Stack fill>
+            {' '}
+            <Text variant="overline" tone="secondary">
+              {countItems(order.lines)} · {order.fulfilment === 'pickup' ? 'Pickup' : 'Delivery'}
+            </Text>
+          </Stack>
+          <Pill {...getOrderStatus(order)} />
         </Row>
         <OrderLines lines={order.lines} />
         <Divider />

@@ -5,18 +5,18 @@ import { countItems } from '../wording';
 
 interface OrderLinesProps {
   lines: OrderLine[];
-  /** Lines past this many are only counted. */
+  /** Makes a preview: titles are truncated, and lines past this many are only counted. */
   limit?: number;
 }
 
-export function OrderLines({ lines, limit = lines.length }: OrderLinesProps) {
+export function OrderLines({ lines, limit }: OrderLinesProps) {
   return (
     <Stack gap="sm">
       {lines.slice(0, limit).map((line, index) => (
         <Row key={index} gap="md">
           <Photo url={line.photoUrl} size="sm" />
           <Stack fill>
-            <Text variant="subhead" numberOfLines={2}>
+            <Text variant="subhead" numberOfLines={limit ? 2 : undefined}>
               {line.title}
             </Text>
             <Text variant="footnote" tone="secondary">
@@ -25,9 +25,9 @@ export function OrderLines({ lines, limit = lines.length }: OrderLinesProps) {
           </Stack>
         </Row>
       ))}
-      {lines.length > limit && (
+      {limit !== undefined && lines.length > limit && (
         <Text variant="footnote" tone="secondary">
-          and {countItems(lines.slice(limit))} more
+          + {countItems(lines.slice(limit))}
         </Text>
       )}
     </Stack>
