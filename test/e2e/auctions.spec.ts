@@ -43,7 +43,7 @@ test('an auction posted in a room is won and paid for', async ({ world, phones }
   const seller = await phones.open(kemi, { path: '/market' });
   await openSegment(seller, 'My Shop');
   await button(seller, 'Start auction').click();
-  await button(seller, 'Choose from your items').click();
+  await button(seller, 'Pick an item').click();
   await seller.getByRole('dialog').getByRole('button', { name: 'Adire, 5 yards' }).click();
   await field(seller, 'Starting bid').fill('5,000');
   await field(seller, 'Minimum increment').fill('500');

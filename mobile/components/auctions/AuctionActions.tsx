@@ -12,8 +12,16 @@ export function AuctionActions({ auction }: { auction: Auction }) {
   const online = useOnline();
   const pay = useAuctionPayment(auction);
   const [isBidding, setIsBidding] = useState(false);
-  const { state, sellerId, highestBidderId, orderId } = auction;
+  const { state, sellerId, highestBidderId, orderId, shopId } = auction;
 
+  if (state === 'unsold' && sellerId === me.id) {
+    return (
+      <Button
+        label="Start another auction"
+        onPress={() => navigation.navigate('AuctionEditor', { shopId })}
+      />
+    );
+  }
   if (orderId && [sellerId, highestBidderId].includes(me.id)) {
     return (
       <>

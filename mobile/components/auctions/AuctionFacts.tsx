@@ -13,18 +13,7 @@ export function AuctionFacts({ auction }: { auction: Auction }) {
   const isAhead = auction.highestBidderId === me.id && auction.state !== 'unsold';
   return (
     <>
-      <Stack>
-        <Text variant="title">{auction.title}</Text>
-        {auction.description ? (
-          <Text variant="subhead" tone="secondary">
-            {auction.description}
-          </Text>
-        ) : null}
-        <TextLink
-          label={`From ${auction.shopName}`}
-          onPress={() => navigation.navigate('Shop', { shopId: auction.shopId })}
-        />
-      </Stack>
+      <Text variant="title">{auction.title}</Text>
       <Card label="Bidding">
         <Row justify="space-between">
           <Text variant="overline" tone="secondary">
@@ -52,6 +41,17 @@ export function AuctionFacts({ auction }: { auction: Auction }) {
           </Text>
         )}
       </Card>
+      <Stack>
+        {auction.description ? (
+          <Text variant="subhead" tone="secondary">
+            {auction.description}
+          </Text>
+        ) : null}
+        <TextLink
+          label={`From ${auction.shopName}`}
+          onPress={() => navigation.navigate('Shop', { shopId: auction.shopId })}
+        />
+      </Stack>
     </>
   );
 }

@@ -7,6 +7,7 @@ import { usePlaceBidMutation } from '@/store/auctions';
 import { priceOf } from '@/utils/auctions';
 import { toFailure, type Failure } from '@/utils/errors';
 import { typedAmount } from '@/utils/market';
+import { AuctionStatus } from './AuctionStatus';
 
 interface BidSheetProps {
   auction: Auction;
@@ -50,6 +51,7 @@ export function BidSheet({ auction, onClose }: BidSheetProps) {
         />
       }
     >
+      <AuctionStatus auction={auction} />
       <DetailRow {...priceOf(auction)} />
       <AmountField
         label="Your bid"

@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { OfflineNotice } from '@/components/shell';
 import { Banner, Button, Header, Screen, Text } from '@/components/ui';
 import type { useEditor } from '@/hooks/market';
 
@@ -23,7 +24,16 @@ export function Editor({ title, submitLabel, editor, children }: EditorProps) {
     </>
   );
   return (
-    <Screen scroll header={<Header title={title} />} footer={footer}>
+    <Screen
+      scroll
+      header={
+        <>
+          <Header title={title} />
+          <OfflineNotice />
+        </>
+      }
+      footer={footer}
+    >
       {children}
     </Screen>
   );

@@ -69,7 +69,7 @@ function ItemChoice({ item, onPress }: { item: Item | undefined; onPress?: () =>
   return (
     <ListRow
       leading={<Photo url={item?.photos[0]} size="md" icon="pricetag-outline" />}
-      title={item?.title ?? 'Choose from your items'}
+      title={item?.title ?? 'Pick an item'}
       subtitle={item && `${formatNaira(item.priceKobo)} · ${stockLabel(item.stock)}`}
       chevron={Boolean(onPress)}
       onPress={onPress}

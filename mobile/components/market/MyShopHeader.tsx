@@ -26,7 +26,7 @@ export function MyShopHeader({ shop, hasItems }: MyShopHeaderProps) {
   const me = useMe();
   return (
     <Gutter>
-      {me.tier === 0 && (
+      {me.tier === 0 && hasItems && (
         <Banner
           tone="due"
           icon="shield-outline"

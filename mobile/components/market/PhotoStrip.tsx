@@ -25,7 +25,7 @@ export function PhotoStrip({ urls }: PhotoStripProps) {
   return (
     <>
       {urls.length > 1 ? (
-        <ScrollView horizontal contentContainerStyle={styles.strip}>
+        <ScrollView horizontal style={styles.edgeToEdge} contentContainerStyle={styles.strip}>
           {photos}
         </ScrollView>
       ) : (
@@ -37,4 +37,8 @@ export function PhotoStrip({ urls }: PhotoStripProps) {
 }
 
 const createStyles = ({ spacing }: Theme) =>
-  StyleSheet.create({ strip: { gap: spacing.sm }, alone: { width: '100%' } });
+  StyleSheet.create({
+    edgeToEdge: { flexGrow: 0, marginHorizontal: -spacing.lg },
+    strip: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+    alone: { width: '100%' },
+  });

@@ -4,6 +4,7 @@ import { Avatar, Button, Card, Icon, Row, SectionLabel, Stack, Text } from '@/co
 import { useAppNavigation, useMe } from '@/hooks';
 import { useOpenDirectChat } from '@/hooks/chats';
 import { Gutter } from './Gutter';
+import { ShopDescription } from './ShopDescription';
 
 /** What a visitor sees above a shop's items. */
 export function ShopFront({ shop }: { shop: Shop }) {
@@ -22,7 +23,7 @@ export function ShopFront({ shop }: { shop: Shop }) {
             </Text>
           </Stack>
         </Row>
-        {shop.description ? <Text variant="subhead">{shop.description}</Text> : null}
+        {shop.description ? <ShopDescription description={shop.description} /> : null}
         <Row gap="xs" align="flex-start">
           <Icon
             name={shop.ownerVerified ? 'shield-checkmark' : 'shield-outline'}

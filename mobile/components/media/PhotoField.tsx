@@ -8,6 +8,9 @@ import type { PhotoSource } from '@/services/media/photos';
 import { useStyles, type Theme } from '@/theme';
 import { Photo } from './Photo';
 
+/** Three tiles fit in a row at 320 points wide. */
+const TILE_SIZE = 88;
+
 interface PhotoFieldProps {
   label: string;
   /** The photos that have been uploaded. */
@@ -40,12 +43,12 @@ export function PhotoField({ label, urls, onChange, max, onBusyChange }: PhotoFi
             number={index + 1}
             onRemove={() => onChange(urls.filter((other) => other !== url))}
           >
-            <Photo url={url} size="lg" label={`Photo ${index + 1}`} />
+            <Photo url={url} size={TILE_SIZE} label={`Photo ${index + 1}`} />
           </Tile>
         ))}
         {waiting.map(({ file, share, problem }, index) => (
           <Tile key={file.uri} number={urls.length + index + 1} onRemove={() => remove(file)}>
-            <Photo url={null} localUri={file.uri} size="lg" />
+            <Photo url={null} localUri={file.uri} size={TILE_SIZE} />
             {problem ? (
               <Touchable label="Retry upload" onPress={() => retry(file)} style={styles.veil}>
                 <Icon name="refresh" size="lg" tone="onFill" />
@@ -104,10 +107,10 @@ function Tile({
   );
 }
 
-const createStyles = ({ colors, spacing, radii, sizes }: Theme) => {
+const createStyles = ({ colors, spacing, radii }: Theme) => {
   const tile = {
-    width: sizes.thumbnail.lg,
-    height: sizes.thumbnail.lg,
+    width: TILE_SIZE,
+    height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

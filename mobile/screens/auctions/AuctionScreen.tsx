@@ -36,11 +36,15 @@ export function AuctionScreen({ route }: ScreenProps<'Auction'>) {
   return (
     <Screen
       scroll
-      header={<Header title="Auction" actions={share} />}
+      header={
+        <>
+          <Header title="Auction" actions={share} />
+          <OfflineNotice query={query} />
+        </>
+      }
       footer={known && <AuctionActions auction={known} />}
       {...useRefresh(query, history)}
     >
-      <OfflineNotice query={query} />
       <QueryState query={query}>
         {(auction) => (
           <>

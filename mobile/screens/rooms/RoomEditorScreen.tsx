@@ -41,13 +41,13 @@ export function RoomEditorScreen({ route, navigation }: ScreenProps<'RoomEditor'
         onBusyChange={editor.setUploading}
       />
       <FormTextField control={control} name="name" label="Room name" autoCapitalize="words" />
-      <FormTextField control={control} name="description" label="Description" multiline />
       <FormChoiceGroup
         control={control}
         name="category"
         label="Category"
         options={CATEGORY_OPTIONS}
       />
+      <FormTextField control={control} name="description" label="Description" multiline />
       {me.tier > 0 ? (
         <FormAmountField
           control={control}

@@ -20,11 +20,15 @@ export function RoomScreen({ route }: ScreenProps<'Room'>) {
   return (
     <Screen
       scroll
-      header={<Header title="Room" actions={share} />}
+      header={
+        <>
+          <Header title="Room" actions={share} />
+          <OfflineNotice query={query} />
+        </>
+      }
       footer={room && <RoomDoor room={room} />}
       {...useRefresh(query)}
     >
-      <OfflineNotice query={query} />
       <QueryState query={query}>{(loaded) => <RoomDetails room={loaded} />}</QueryState>
     </Screen>
   );

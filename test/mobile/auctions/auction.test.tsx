@@ -100,3 +100,17 @@ test("a rival's bid never raises the one that she is about to place", async () =
   ]);
   expect(screen.getByText('Bid at least ₦40,500.')).toBeOnTheScreen();
 });
+
+test('the seller of an unsold auction can start another', async () => {
+  const phone = createPhone();
+  const auction = anAuction({ state: 'unsold', sellerId: phone.user.id });
+  phone.api.reply(routes.getAuction, auction);
+  const { navigation } = await renderScreen(phone, 'Auction', { auctionId: auction.id });
+
+  await press('Start another auction');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'AuctionEditor',
+    params: { shopId: auction.shopId },
+  });
+});

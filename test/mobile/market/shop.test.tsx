@@ -53,16 +53,16 @@ describe('the Item Editor', () => {
   );
 });
 
-test('My Shop asks an unverified seller to verify, and offers her first item', async () => {
+test('My Shop asks an unverified seller to verify once she has an item', async () => {
   const phone = createPhone(aUser({ tier: 0 }));
   phone.api.reply(routes.getMyShop, shop);
-  phone.api.reply(routes.listShopItems, onePage());
+  phone.api.reply(routes.listShopItems, onePage(anItem()));
   const { navigation } = await renderScreen(phone, 'Tabs', {
     screen: 'Market',
     params: { segment: 'myShop' },
   });
 
-  expect(await screen.findByRole('button', { name: 'Add your first item' })).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Verify to get paid' });
   await press('Verify to get paid');
 
   expect(navigation.getCurrentRoute()?.name).toBe('Verification');
@@ -79,4 +79,17 @@ test('a sold-out item can be looked at but not ordered', async () => {
 
   expect(screen.getByText('Hand dyed')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Order this' })).toBeNull();
+});
+
+test('a long shop description is collapsed until Read more is pressed', async () => {
+  const phone = createPhone();
+  const description = 'Adire and lace. '.repeat(20).trim();
+  phone.api.reply(routes.getShop, { ...shop, description });
+  phone.api.reply(routes.listShopItems, onePage(anItem()));
+  await renderScreen(phone, 'Shop', { shopId: shop.id });
+  expect(await screen.findByText(description)).toHaveProp('numberOfLines', 3);
+
+  await press('Read more');
+
+  expect(screen.getByText(description).props.numberOfLines).toBeUndefined();
 });
