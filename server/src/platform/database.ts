@@ -8,12 +8,19 @@ import type { Context, Tx } from './context';
 const MIGRATION_LOCK = 0x5a616761;
 const UNIQUE_VIOLATION = '23505';
 const DEADLOCK = '40P01';
+// The default cost models a spinning disk, and has the planner scan a table to join a page of rows.
+const SESSION_OPTIONS = '-c random_page_cost=1.1';
 
 const databaseErrorIn = (error: unknown) =>
   error instanceof Error && error.cause instanceof pg.DatabaseError ? error.cause : undefined;
 
 export function createPool(databaseUrl: string, log: Logger, max: number): pg.Pool {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max, application_name: 'zagaye' });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max,
+    application_name: 'zagaye',
+    options: SESSION_OPTIONS,
+  });
   // Without both listeners, a dropped connection would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) =>
