@@ -32,7 +32,8 @@ export async function listMessages(
   const above = Math.max(afterSeq, below - limit - 2);
   const rows = await selectMessages(ctx)
     .where(and(eq(messages.conversationId, id), gt(messages.seq, above), lt(messages.seq, below)))
-    .orderBy(desc(messages.seq));
+    .orderBy(desc(messages.seq))
+    .limit(limit + 1);
   return toPage(
     rows,
     limit,

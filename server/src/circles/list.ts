@@ -1,5 +1,5 @@
 import { type CircleSummary, type Page, takesContributions } from '@zagaye/contract';
-import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, count, desc, eq, exists, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { users } from '../accounts/tables';
@@ -16,36 +16,34 @@ const turn = alias(circleMembers, 'turn');
 const organiser = alias(users, 'organiser');
 const collector = alias(users, 'collector');
 
-/** My part in each circle of one page, so that nothing more is worked out for the others. */
-function selectMyParts(db: Context['db']) {
-  const unpaid = db
+const selectOldestUnpaid = (db: Context['db']) =>
+  db
     .select({ round: contributions.round, paymentId: contributions.paymentId })
     .from(contributions)
     .where(
       and(
-        eq(contributions.userId, me.userId),
+        eq(contributions.userId, given.userId),
         eq(contributions.circleId, circles.id),
         isNull(contributions.paidAt),
       ),
     )
     .orderBy(contributions.round)
-    .limit(1)
-    .as('unpaid');
+    .limit(1);
+
+/** Selects one page of the user's memberships, so that details are joined for that page only. */
+function selectMemberships(db: Context['db']) {
   const open = sql<boolean>`(${circles.state} in ('forming', 'running')
-    or ${circles.state} = 'finished' and ${unpaid.round} is not null)`;
+    or ${circles.state} = 'finished' and ${exists(selectOldestUnpaid(db))})`;
 
   return db
     .select({
       circleId: me.circleId,
       position: me.position,
       accepted: me.accepted,
-      unpaidRound: unpaid.round,
-      paymentId: unpaid.paymentId,
       open: open.as('is_open'),
     })
     .from(me)
     .innerJoin(circles, eq(circles.id, me.circleId))
-    .leftJoinLateral(unpaid, sql`true`)
     .where(
       and(
         eq(me.userId, given.userId),
@@ -58,7 +56,8 @@ function selectMyParts(db: Context['db']) {
 }
 
 const selectPage = statement((db) => {
-  const mine = selectMyParts(db);
+  const mine = selectMemberships(db);
+  const unpaid = selectOldestUnpaid(db).as('unpaid');
   const tally = selectTally(db, { circleId: circles.id, round: circles.currentRound }).as('tally');
   const accepted = db
     .select({ count: count().as('accepted_count') })
@@ -77,14 +76,15 @@ const selectPage = statement((db) => {
       open: mine.open,
       position: mine.position,
       accepted: mine.accepted,
-      unpaidRound: mine.unpaidRound,
-      paymentId: mine.paymentId,
+      unpaidRound: unpaid.round,
+      paymentId: unpaid.paymentId,
     })
     .from(mine)
     .innerJoin(circles, eq(circles.id, mine.circleId))
     .innerJoin(organiser, eq(organiser.id, circles.organiserId))
     .innerJoin(turn, and(eq(turn.circleId, circles.id), eq(turn.position, circles.currentRound)))
     .innerJoin(collector, eq(collector.id, turn.userId))
+    .leftJoinLateral(unpaid, sql`true`)
     .crossJoinLateral(tally)
     .crossJoinLateral(accepted)
     .orderBy(desc(mine.open), desc(circles.serial));

@@ -1,4 +1,4 @@
-import { and, type Column, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { and, type Column, eq, inArray, or, sql } from 'drizzle-orm';
 import type { Context, Tx } from '../platform/context';
 import { orders } from './tables';
 
@@ -7,7 +7,7 @@ const countOpen = ({ db }: Context, party: Column, userId: string) =>
     orders,
     and(
       eq(party, userId),
-      or(inArray(orders.state, ['pending', 'paid', 'shipped']), isNotNull(orders.processing)),
+      or(inArray(orders.state, ['pending', 'paid', 'shipped']), eq(orders.processing, 'refund')),
     ),
   );
 

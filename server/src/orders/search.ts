@@ -1,7 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { type Column, eq } from 'drizzle-orm';
 import { hasWords, searchWords } from '../shops/word-search';
 import type { OrderRecord } from './record';
-import { orders } from './tables';
 
 // Each word starts with part of its searcher's id, so a search reads only that user's corner of
 // the index, however many other shops have a customer of that name.
@@ -13,9 +12,13 @@ export const searchWordsOf = (order: Pick<OrderRecord, 'sellerId' | 'buyer' | 's
   `${wordsFor(order.sellerId, order.buyer.displayName)} ${wordsFor(order.buyer.id, order.shopName)}`;
 
 /** "148", "#148" and "Order 148" mean a number; anything else is the start of names. */
-export function matchesSearch(userId: string, typed: string) {
-  const number = /^(?:order)?\s*#?\s*(\d{1,9})$/i.exec(typed)?.[1];
+export function matchesSearch(
+  order: Record<'number' | 'searchWords', Column>,
+  userId: string,
+  search: string,
+) {
+  const number = /^(?:order)?\s*#?\s*(\d{1,9})$/i.exec(search)?.[1];
   return number
-    ? eq(orders.number, Number(number))
-    : hasWords(orders.searchWords, wordsFor(userId, typed));
+    ? eq(order.number, Number(number))
+    : hasWords(order.searchWords, wordsFor(userId, search));
 }

@@ -78,6 +78,9 @@ export const orders = pgTable(
     index('open_refund_requests')
       .on(order.sellerId, order.serial)
       .where(hasOpenRefundRequest(order)),
+    index('refunds_in_flight')
+      .on(order.sellerId)
+      .where(sql`${order.processing} = 'refund'`),
     index('order_deadlines').on(order.dueAt).where(hasLiveDeadline(order)),
     index('order_search').using('gin', order.searchWords).with({ fastupdate: 'off' }),
   ],

@@ -1,5 +1,11 @@
-import type { CheckedInput, Page, Payment, routes } from '@zagaye/contract';
-import { and, type Column, desc, eq, inArray, or } from 'drizzle-orm';
+import {
+  type CheckedInput,
+  type Page,
+  type Payment,
+  PaymentPurpose,
+  type routes,
+} from '@zagaye/contract';
+import { and, type Column, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
@@ -24,25 +30,39 @@ export async function listPayments(
   const wallet = await readWallet(ctx, userId);
   if (!wallet) return { items: [], nextCursor: null };
 
-  // Each side is read from its own index, so a page costs the same however long the history.
-  const newestOn = (side: Column) =>
+  // One index range for each side and purpose, so a page costs the same however long the history.
+  const selectNewest = (side: Column) =>
     ctx.db
-      .select()
+      .select({ id: payments.id, serial: payments.serial })
       .from(payments)
       .where(
         and(
           eq(side, wallet.accountId),
           olderThan(payments.serial, cursor),
-          purpose && inArray(payments.purpose, purpose),
+          eq(payments.purpose, sql`requested_purpose`),
           idempotencyKey ? eq(payments.scopedKey, scopeKey(userId, idempotencyKey)) : undefined,
         ),
       )
       .orderBy(desc(payments.serial))
       .limit(limit + 1);
 
-  const rows = await unionAll(newestOn(payments.fromAccountId), newestOn(payments.toAccountId))
-    .orderBy(desc(payments.serial))
+  const newest = unionAll(
+    selectNewest(payments.fromAccountId),
+    selectNewest(payments.toAccountId),
+  ).as('newest');
+  const purposes = [...new Set(purpose ?? PaymentPurpose.options)];
+  const pageIds = ctx.db
+    .select({ id: newest.id })
+    .from(sql`unnest(${sql.param(purposes)}::text[]) requested_purpose`)
+    .crossJoinLateral(newest)
+    .orderBy(desc(newest.serial))
     .limit(limit + 1);
+
+  const rows = await ctx.db
+    .select()
+    .from(payments)
+    .where(inArray(payments.id, pageIds))
+    .orderBy(desc(payments.serial));
   return toPage(
     rows,
     limit,

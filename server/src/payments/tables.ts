@@ -67,8 +67,8 @@ export const payments = pgTable(
       .on(payment.slot)
       .where(sql`${payment.slot} is not null and ${payment.state} in ('processing', 'succeeded')`),
     check('fee_within_amount', sql`${payment.feeKobo} between 0 and ${payment.amountKobo}`),
-    index().on(payment.fromAccountId, payment.serial),
-    index().on(payment.toAccountId, payment.serial),
+    index().on(payment.fromAccountId, payment.purpose, payment.serial),
+    index().on(payment.toAccountId, payment.purpose, payment.serial),
     index().on(payment.fromAccountId, payment.createdAt),
     index().on(payment.toUserId, payment.purpose, payment.settledAt),
     index('refunds_given')

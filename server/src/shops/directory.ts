@@ -1,5 +1,5 @@
 import type { CheckedInput, ListedShop, Page, routes } from '@zagaye/contract';
-import { and, desc, eq, exists, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, inArray, type SQL, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
@@ -68,7 +68,8 @@ export async function listShops(
   const shopIds = rows.map((row) => row.shop.id);
   const [newest, found] = await Promise.all([
     previewItems(ctx, shopIds),
-    search ? previewItems(ctx, shopIds, hasWords(items.titleWords, search)) : [],
+    // `is true` rules out the word index, which would read every shop's matches once for each shop.
+    search ? previewItems(ctx, shopIds, sql`(${hasWords(items.titleWords, search)}) is true`) : [],
   ]);
   function previewOf(shopId: string) {
     const isHere = (row: { shopId: string }) => row.shopId === shopId;

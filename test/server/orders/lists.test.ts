@@ -52,6 +52,17 @@ test("a search finds an order by its number or the other side's name, as people 
   expect(numbersOf(await buyer.call(routes.listOrders, { search: 'fabr' }))).toEqual([1]);
 });
 
+test('a search with more matches than a page is paged newest first', async () => {
+  const { seller, ...stall } = await openStall(world);
+  for (let count = 0; count < 3; count++) await stall.order();
+  const query = { role: 'selling', search: 'ama', limit: 2 } as const;
+
+  const first = await seller.call(routes.listOrders, query);
+  const second = await seller.call(routes.listOrders, { ...query, cursor: first.nextCursor! });
+
+  expect([numbersOf(first), numbersOf(second), second.nextCursor]).toEqual([[3, 2], [1], null]);
+});
+
 test("an open order blocks deletion, which then erases the buyer's name and address", async () => {
   const { seller, ...stall } = await openStall(world);
   const buyer = await world.signUp({ name: 'Dayo Cole', balanceKobo: naira(10_000) });
