@@ -30,11 +30,19 @@ const appendStatement = (allowed: SQL) =>
       update ${conversations}
       set last_seq = last_seq + 1, active_at = ${given('sentAt')}
       where id = ${given('conversationId')} and ${allowed}
-      returning id, last_seq, active_at, first_user_id, second_user_id`);
+      returning id, last_seq, active_at, type, first_user_id, second_user_id,
+        case type when 'direct' then (active_at at time zone 'UTC')::date else 'infinity' end active_on`);
 
     const counted = db.$with('counted', {}).as(sql`
-      update ${members} set sent_since_read = sent_since_read + 1
+      update ${members}
+      set sent_since_read = sent_since_read + 1, active_on = (select active_on from numbered)
       where user_id = ${given('senderId')} and conversation_id = (select id from numbered)`);
+
+    const dated = db.$with('dated', {}).as(sql`
+      update ${members} set active_on = (select active_on from numbered)
+      where conversation_id = (select id from numbered where type = 'direct')
+        and user_id is distinct from ${given('senderId')}
+        and active_on <> (select active_on from numbered)`);
 
     const stored = db.$with('stored', {}).as(sql`
       insert into ${messages}
@@ -46,7 +54,7 @@ const appendStatement = (allowed: SQL) =>
       returning id, seq, duration_sec`);
 
     return db
-      .with(numbered, counted, stored)
+      .with(numbered, counted, dated, stored)
       .select({
         id: sql<string>`stored.id`,
         seq: sql<number>`stored.seq`,

@@ -6,7 +6,7 @@ import {
   id,
   type routes,
 } from '@zagaye/contract';
-import { and, desc, eq, gt, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { findPerson, personColumns } from '../accounts/people';
@@ -111,6 +111,19 @@ async function isNamed(ctx: Context, userId: string, typed: string) {
   return sql`${conversations.id} = any(${sql.param(ids)})`;
 }
 
+/** Excludes direct chats too old to be among the next `rowCount`, so that they are not sorted. */
+function isRecentEnough(ctx: Context, userId: string, rowCount: number, beforeMs?: number) {
+  const beforeDate = beforeMs === undefined ? 'infinity' : new Date(beforeMs).toISOString();
+  const oldestDate = ctx.db
+    .select({ activeOn: members.activeOn })
+    .from(members)
+    .where(and(eq(members.userId, userId), lt(members.activeOn, beforeDate)))
+    .orderBy(desc(members.activeOn))
+    .offset(rowCount - 1)
+    .limit(1);
+  return sql`${members.activeOn} >= coalesce(${oldestDate}, '-infinity')`;
+}
+
 export async function listConversations(
   ctx: Context,
   userId: string,
@@ -120,7 +133,7 @@ export async function listConversations(
   const where = and(
     or(gt(conversations.lastSeq, 0), eq(members.listedWhileEmpty, true)),
     key && sql`(${conversations.activeAt}, ${conversations.id}) < (${new Date(key[0])}, ${key[1]})`,
-    search ? await isNamed(ctx, userId, search) : undefined,
+    search ? await isNamed(ctx, userId, search) : isRecentEnough(ctx, userId, limit + 1, key?.[0]),
   );
   const rows = await selectChats(ctx, userId, where, limit + 1);
   return toPage(rows, limit, ({ chat }) => [chat.activeAt.getTime(), chat.id], presentChat);

@@ -2,6 +2,7 @@ import type { Conversation, Message } from '@zagaye/contract';
 import { isNotNull } from 'drizzle-orm';
 import {
   boolean,
+  date,
   index,
   integer,
   pgTable,
@@ -61,10 +62,16 @@ export const members = pgTable(
     /** Her own messages past the marker, so that the unread count is a subtraction. */
     sentSinceRead: integer().notNull().default(0),
     listedWhileEmpty: boolean().notNull().default(true),
+    /**
+     * The UTC date of a direct chat's last message, so its index entry changes once a day at most.
+     * Groups and rooms keep the default, because a message must not update every member.
+     */
+    activeOn: date().notNull().default('infinity'),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.conversationId] }),
     index('conversation_members_by_conversation').on(table.conversationId, table.serial),
+    index('conversation_members_by_activity').on(table.userId, table.activeOn),
   ],
 );
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { routes } from '@zagaye/contract';
+import { DAY_MS, routes, SECOND_MS } from '@zagaye/contract';
 import { expect, test } from 'vitest';
 import { postCard, postLine, reviseCard } from '../../../server/src/chat/cards';
 import { transaction } from '../../../server/src/platform/database';
@@ -70,6 +70,29 @@ test('chats page by latest message, and are found by name without accents', asyn
   expect(await found('%')).toEqual([cloth]);
   expect(await found('Obi')).toEqual([]);
   expect((await ada.attempt(routes.listConversations, { cursor: 'nonsense' })).status).toBe(400);
+});
+
+test('chats last active on different days page in order, one at a time', async () => {
+  const ada = await online(world);
+  const peers = await Promise.all(Array.from({ length: 5 }, () => online(world)));
+  const chatIds = await Promise.all(peers.map((peer) => directChat(peer, ada)));
+  const advanceDays = (days) => world.advance((days * DAY_MS) / SECOND_MS + 1);
+  for (const [index, daysAfter] of [1, 0, 1, 1, 1].entries()) {
+    await ada.say(chatIds[index], 'Hello');
+    await advanceDays(daysAfter);
+  }
+  const groupId = await group(ada, peers);
+  await advanceDays(1);
+  await peers[0].say(chatIds[0], 'A late reply');
+
+  const listedIds = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await ada.call(routes.listConversations, { limit: 1, cursor });
+    listedIds.push(page.items[0].id);
+    cursor = page.nextCursor;
+  }
+
+  expect(listedIds).toEqual([chatIds[0], groupId, ...chatIds.slice(1).reverse()]);
 });
 
 test('history pages back, and gives just what came after or before a number', async () => {
