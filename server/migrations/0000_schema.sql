@@ -99,6 +99,7 @@ CREATE TABLE "conversation_members" (
 	"read_seq" integer DEFAULT 0 NOT NULL,
 	"sent_since_read" integer DEFAULT 0 NOT NULL,
 	"listed_while_empty" boolean DEFAULT true NOT NULL,
+	"active_on" date DEFAULT 'infinity' NOT NULL,
 	CONSTRAINT "conversation_members_user_id_conversation_id_pk" PRIMARY KEY("user_id","conversation_id")
 );
 --> statement-breakpoint
@@ -536,6 +537,7 @@ CREATE INDEX "bids_auction_id_serial_index" ON "bids" USING btree ("auction_id",
 CREATE UNIQUE INDEX "conversations_pair" ON "conversations" USING btree ("first_user_id","second_user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_by_client_id" ON "conversations" USING btree ("created_by","client_id");--> statement-breakpoint
 CREATE INDEX "conversation_members_by_conversation" ON "conversation_members" USING btree ("conversation_id","serial");--> statement-breakpoint
+CREATE INDEX "conversation_members_by_activity" ON "conversation_members" USING btree ("user_id","active_on");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_one_per_client_id" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
 CREATE INDEX "messages_by_ref" ON "messages" USING btree ("ref_id") WHERE "messages"."ref_id" is not null;--> statement-breakpoint
@@ -556,14 +558,15 @@ CREATE INDEX "orders_buyer_id_state_serial_index" ON "orders" USING btree ("buye
 CREATE INDEX "orders_seller_id_serial_index" ON "orders" USING btree ("seller_id","serial");--> statement-breakpoint
 CREATE INDEX "orders_seller_id_state_serial_index" ON "orders" USING btree ("seller_id","state","serial");--> statement-breakpoint
 CREATE INDEX "open_refund_requests" ON "orders" USING btree ("seller_id","serial") WHERE "orders"."state" in ('paid', 'shipped', 'completed') and "orders"."refund_request" ->> 'declined' = 'false';--> statement-breakpoint
+CREATE INDEX "refunds_in_flight" ON "orders" USING btree ("seller_id") WHERE "orders"."processing" = 'refund';--> statement-breakpoint
 CREATE INDEX "order_deadlines" ON "orders" USING btree ("due_at") WHERE "orders"."state" in ('pending', 'paid', 'shipped') and "orders"."processing" is null;--> statement-breakpoint
 CREATE INDEX "order_search" ON "orders" USING gin ("search_words") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "legs_payment_id_index" ON "legs" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "due_legs" ON "legs" USING btree ("next_try_at") WHERE "legs"."state" = 'sending';--> statement-breakpoint
 CREATE INDEX "incoming_legs" ON "legs" USING btree ("to_account_id") WHERE "legs"."state" in ('waiting', 'sending');--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_payment" ON "payments" USING btree ("slot") WHERE "payments"."slot" is not null and "payments"."state" in ('processing', 'succeeded');--> statement-breakpoint
-CREATE INDEX "payments_from_account_id_serial_index" ON "payments" USING btree ("from_account_id","serial");--> statement-breakpoint
-CREATE INDEX "payments_to_account_id_serial_index" ON "payments" USING btree ("to_account_id","serial");--> statement-breakpoint
+CREATE INDEX "payments_from_account_id_purpose_serial_index" ON "payments" USING btree ("from_account_id","purpose","serial");--> statement-breakpoint
+CREATE INDEX "payments_to_account_id_purpose_serial_index" ON "payments" USING btree ("to_account_id","purpose","serial");--> statement-breakpoint
 CREATE INDEX "payments_from_account_id_created_at_index" ON "payments" USING btree ("from_account_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_to_user_id_purpose_settled_at_index" ON "payments" USING btree ("to_user_id","purpose","settled_at");--> statement-breakpoint
 CREATE INDEX "refunds_given" ON "payments" USING btree ("from_user_id","settled_at") WHERE "payments"."refund_of" is not null;--> statement-breakpoint
