@@ -9,8 +9,8 @@ const firstPageOf = (data: unknown) =>
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
 
-const mirror =
-  (endpointName: string, entry: CacheEntry): AppThunk =>
+const mirrorEntry =
+  (endpointName: string, entry: CacheEntry, previousEntry?: CacheEntry): AppThunk =>
   (dispatch, getState) => {
     const key = savedReplyKey(entry);
     const saved = selectSavedReply(getState(), entry);
@@ -20,7 +20,8 @@ const mirror =
     } else if (entry.data === undefined) {
       if (saved) dispatch(prefillQuery(entry, saved.data));
     } else {
-      const fetchedAt = Math.max(entry.fulfilledTimeStamp ?? 0, saved?.fetchedAt ?? 0);
+      const isNewReply = entry.fulfilledTimeStamp !== previousEntry?.fulfilledTimeStamp;
+      const fetchedAt = isNewReply ? entry.fulfilledTimeStamp : saved?.fetchedAt;
       if (!fetchedAt || (entry.data === saved?.data && fetchedAt === saved?.fetchedAt)) return;
       dispatch(
         replySaved({ key, reply: { endpointName, data: firstPageOf(entry.data), fetchedAt } }),
@@ -36,7 +37,8 @@ export function mirrorQueries({ startListening }: Listeners, endpointNames: stri
       const before = getOriginalState().api.queries;
       for (const [cacheKey, entry] of Object.entries(getState().api.queries)) {
         if (entry === before[cacheKey] || !entry?.endpointName) continue;
-        if (endpointNames.includes(entry.endpointName)) dispatch(mirror(entry.endpointName, entry));
+        if (!endpointNames.includes(entry.endpointName)) continue;
+        dispatch(mirrorEntry(entry.endpointName, entry, before[cacheKey]));
       }
     },
   });

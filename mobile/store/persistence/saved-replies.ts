@@ -34,7 +34,7 @@ export const savedRepliesSlice = createSlice({
     repliesConfirmed(state, { payload }: PayloadAction<{ keys: string[]; confirmedAt: number }>) {
       for (const key of payload.keys) {
         const reply = state.byKey[key];
-        if (reply) reply.fetchedAt = Math.max(reply.fetchedAt, payload.confirmedAt);
+        if (reply) reply.fetchedAt = payload.confirmedAt;
       }
     },
     replyForgotten(state, { payload: key }: PayloadAction<string>) {
