@@ -3,6 +3,7 @@ import { and, eq, inArray, isNotNull, isNull, lte, notExists } from 'drizzle-orm
 import { postLine } from '../chat/cards';
 import { freeKobo } from '../ledger/pots';
 import type { Purpose } from '../payments/purpose';
+import { incomingKobo } from '../payments/receiver';
 import { startPayment } from '../payments/start';
 import { type PaymentRow, payments } from '../payments/tables';
 import type { Tx } from '../platform/context';
@@ -63,10 +64,12 @@ async function claimsOn(
   }));
 }
 
+const schedulePotRetry = (tx: Tx, round: RoundRow) =>
+  saveRound(tx, round, { retryAt: after(tx.clock.now(), MINUTE_MS) });
+
 /**
- * The only way out of a pot. Whatever is free in a released one goes to its collector, and in a
- * cancelled one back to its payers. Call it under the circle's lock after anything touches a pot:
- * it looks only at how things stand, so calling it again is harmless.
+ * Starts every payment out of a pot: a released pot's free balance goes to its collector, and a
+ * cancelled pot's back to its payers. It is idempotent. Call it under the circle's lock.
  */
 export async function emptyPot(tx: Tx, circle: CircleRow, round: RoundRow) {
   if (!round.release && circle.state !== 'cancelled') return;
@@ -76,7 +79,7 @@ export async function emptyPot(tx: Tx, circle: CircleRow, round: RoundRow) {
   let sent = await tx.db.$count(circlePayouts, inRound(circlePayouts, ref));
   for (const { userId, amountKobo, refundOf } of await claimsOn(tx, circle, round, free)) {
     if (amountKobo > free) {
-      await saveRound(tx, round, { retryAt: after(tx.clock.now(), MINUTE_MS) });
+      await schedulePotRetry(tx, round);
       return;
     }
     const payment = await startPayment(tx, refundOf ? potRefund : potPayout, {
@@ -94,6 +97,8 @@ export async function emptyPot(tx: Tx, circle: CircleRow, round: RoundRow) {
     await tx.db.insert(circlePayouts).values({ ...ref, paymentId: payment.id });
     free -= amountKobo;
   }
+  // A refill settles in the payments area, which can't call this function.
+  if ((await incomingKobo(tx, round.potId)) > 0) await schedulePotRetry(tx, round);
 }
 
 /** A circle finishes when every round is released and nothing is still on its way out. */

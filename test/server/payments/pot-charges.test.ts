@@ -37,3 +37,13 @@ it.each(FAULTS)('a charge on a pot strands no refund (refill: %s)', async (fault
 
   expect(await balances(members)).toEqual([OPENING, OPENING]);
 });
+
+it('pays out a refill that arrives after the payout has settled', async () => {
+  const { members, circle } = await chargedPot('pending');
+  await pay(members[1], circle, 1);
+  await world.settle();
+
+  await advanceMinutes(world, 3);
+
+  expect(await balances(members)).toEqual([OPENING + AMOUNT, OPENING - AMOUNT]);
+});
