@@ -104,5 +104,3 @@ export async function createServer({
     },
   };
 }
-
-export type ZagayeServer = Awaited<ReturnType<typeof createServer>>;
