@@ -40,7 +40,7 @@ export function NoticeRow({ notice, now, onPress }: NoticeRowProps) {
         <Text variant="subhead" tone="secondary">
           {notice.body}
         </Text>
-        <Row gap="sm">
+        <Row wrap>
           <Text variant="caption" tone="secondary">
             {formatRelativeDay(notice.createdAt, now)}, {formatTime(notice.createdAt)}
           </Text>

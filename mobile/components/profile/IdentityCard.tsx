@@ -7,7 +7,7 @@ export function IdentityCard({ verification }: { verification: Verification }) {
   if (!legalName) return null;
   return (
     <Card>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text variant="overline" tone="secondary">
           Verified as
         </Text>

@@ -13,7 +13,7 @@ export function TierCard({ tier, current }: TierCardProps) {
   const { perPaymentKobo, dailyKobo, balanceCapKobo } = TIER_LIMITS[tier];
   return (
     <Card>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text variant="headline">Tier {tier}</Text>
         {current ? (
           <Pill label="Your tier" tone="paid" icon="checkmark" />

@@ -10,13 +10,17 @@ interface StackProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
   /** Takes the room that its siblings leave. */
   fill?: boolean;
+  /** Moves children that do not fit onto another line. */
+  wrap?: boolean;
 }
 
 /** Children one above another. */
-export function Stack({ gap, align, justify, fill, style, ...rest }: StackProps) {
+export function Stack({ gap, align, justify, fill, wrap, style, ...rest }: StackProps) {
   const { spacing } = useTheme();
   const layout = { gap: gap && spacing[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, fill && { flex: 1 }, style]} {...rest} />;
+  return (
+    <View style={[layout, fill && { flex: 1 }, wrap && { flexWrap: 'wrap' }, style]} {...rest} />
+  );
 }
 
 /** Children side by side, centred on one line and 8 apart. */

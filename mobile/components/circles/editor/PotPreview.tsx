@@ -1,5 +1,6 @@
 import { formatNaira, potKoboOf, type Circle } from '@zagaye/contract';
 import { Text } from '@/components/ui';
+import { unbroken } from '@/utils/circles/words';
 import { counted } from '@/utils/words';
 
 /** The pot that the editor's current values produce. */
@@ -9,7 +10,7 @@ export function PotPreview(terms: Pick<Circle, 'amountKobo' | 'memberCount'>) {
       <Text weight="semibold" tone="text">
         {`Each turn collects ${formatNaira(potKoboOf(terms))}`}
       </Text>
-      {` · ${counted(terms.memberCount, 'round')}`}
+      {` · ${unbroken(counted(terms.memberCount, 'round'))}`}
     </Text>
   );
 }

@@ -96,7 +96,7 @@ export function TurnRow({
           variant="footnote"
           tone="secondary"
           numberOfLines={1}
-        >{`${narrow ? '' : 'Turn '}${index + 1} · ${date}`}</Text>
+        >{`${narrow ? '#' : 'Turn '}${index + 1} · ${date}`}</Text>
       </Stack>
       <IconButton
         icon="chevron-up"

@@ -19,7 +19,7 @@ export function InvitationAnswer({ view: { circle } }: { view: CircleView }) {
   return (
     <>
       {error && <RefusalNotice error={error} />}
-      <Row>
+      <Row align="stretch">
         <Button variant="secondary" label="Decline" busy={leaving} onPress={decline} />
         <Stack fill>
           {isWithinLimit ? (

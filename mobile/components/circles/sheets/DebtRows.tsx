@@ -27,6 +27,7 @@ export function DebtRows({ view, label, debts, show, onOpen }: DebtRowsProps) {
             key={`${round}:${debtorId}`}
             title={toPot ? 'The pot' : nameAt(view, person.position)}
             subtitle={`Round ${round} · ${latenessWords(roundAt(view, round).dueDate, view.today)}`}
+            subtitleLines={2}
             leading={<PersonAvatar person={person} />}
             trailing={
               <Text variant="headline" tone="late">
