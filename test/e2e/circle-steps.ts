@@ -1,5 +1,7 @@
 import { lagosDay, naira, routes } from '@zagaye/contract';
 
+const DRAG_STEP_COUNT = 8;
+
 /** Creates a circle that `members[0]` organises, with `members` as the payout order. */
 export const createCircle = (world, members, terms = {}) =>
   members[0].call(routes.createCircle, {
@@ -30,11 +32,21 @@ export const payRound = (circle, round, payers) =>
 
 export const getCirclePath = (circle) => `/circles/${circle.id}`;
 
-/** Presses the editor's drag handle for `name` and moves it by `rowCount` rows, without releasing. */
+/** Drags the editor's handle for `name` by `rowCount` rows with touch events. Call the result to drop it. */
 export async function dragMember(page, name, rowCount) {
   const handle = page.getByTestId(`drag-${name}`);
   await handle.hover();
   const { x, y, width, height } = await handle.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2, y + height / 2 + rowCount * height, { steps: 8 });
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, rowOffset) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [{ x: x + width / 2, y: y + height / 2 + rowOffset * height }],
+    });
+
+  await sendTouch('touchStart', 0);
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    await sendTouch('touchMove', (rowCount * step) / DRAG_STEP_COUNT);
+  }
+  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

@@ -65,8 +65,8 @@ test('five members go from a new circle to a finished one, with one late payer',
     }
     await getButton(organiser, 'Done').click();
 
-    await dragMember(organiser, 'Bola Ade', -1);
-    await organiser.mouse.up();
+    const dropMember = await dragMember(organiser, 'Bola Ade', -1);
+    await dropMember();
     await expect(organiser.getByLabel(/^Bola Ade, turn 1/)).toBeVisible();
     await expect(shown(organiser, 'Each turn collects ₦25,000')).toBeVisible();
     await getButton(organiser, 'Send invitations').click();

@@ -61,6 +61,9 @@ test('grid with nothing to pay', async ({ cast, phones }) => {
   const page = await openCircle(phones, cast.hauwa, 'Balogun Traders');
   await expect(shown(page, 'You are paid up')).toBeVisible();
   await captureScreen(page, 'circles/grid-paid-up');
+  await getButton(page, 'Circle chat').click();
+  await expect(shown(page, 'Femi Alabi paid round 4')).toBeVisible();
+  await captureScreen(page, 'circles/chat');
 });
 
 const SHEETS = [
