@@ -26,9 +26,11 @@ export async function claim(tx: Tx, purpose: AnyPayable, request: Claim) {
   }
 
   // Only a cap needs the receiver locked, so buyers don't queue for a big seller's wallet.
-  const capped =
-    receiver.wallet && !refundOf && capOf(receiver.wallet) !== null ? [receiver.wallet.userId] : [];
-  const locked = await lockWallets(tx, [request.payerId, ...capped]);
+  const cappedUserId =
+    receiver.wallet && !refundOf && capOf(receiver.wallet) !== null
+      ? receiver.wallet.userId
+      : undefined;
+  const locked = await lockWallets(tx, request.payerId, cappedUserId);
   const payer = locked.find((wallet) => wallet.userId === request.payerId)!;
   const obstacle = await payerObstacle(tx, payer, terms);
   if (obstacle) throw obstacle;

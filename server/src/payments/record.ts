@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { after, SECOND_MS } from '@zagaye/contract';
+import { getTableColumns } from 'drizzle-orm';
 import { buildReservation } from '../ledger/book';
 import type { Tx } from '../platform/context';
 import { placeholders, statement } from '../platform/database';
@@ -7,6 +8,7 @@ import { newReference } from '../platform/reference';
 import { buildLegsInsert, feeRoute } from './legs';
 import { debitOf } from './present';
 import type { Purpose } from './purpose';
+import { selectPartnerRefs } from './send';
 import { type Leg, type PaymentRow, payments } from './tables';
 
 /** Longer than any call to the partner, so recovery leaves a leg alone while its request waits. */
@@ -44,7 +46,7 @@ const insertPayment = statement((db) =>
       ...placeholders('amountKobo', 'feeKobo', 'refundOf', 'correctionOf', 'providerRef'),
       ...placeholders('recipient', 'conversationId', 'description', 'note', 'createdAt'),
     })
-    .returning(),
+    .returning({ ...getTableColumns(payments), ...selectPartnerRefs(payments) }),
 );
 
 /** Returns the main leg, followed by the fee leg if there is one. */
@@ -100,12 +102,13 @@ export async function recordPayment(
     createdAt: tx.clock.now(),
   };
   const legs = createLegs(values);
-  const [payment] = await insertPayment(tx, {
+  const [inserted] = await insertPayment(tx, {
     ...values,
     legsJson: JSON.stringify(legs),
     accountId: values.fromAccountId,
     reserveKobo: debitOf(values),
     forced,
   });
-  return { payment: payment!, main: legs[0] };
+  const { fromPartnerRef, toPartnerRef, ...payment } = inserted!;
+  return { payment, main: { ...legs[0], fromPartnerRef, toPartnerRef } };
 }

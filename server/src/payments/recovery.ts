@@ -5,7 +5,7 @@ import type { Context } from '../platform/context';
 import { type Sweep, wake } from '../platform/sweeps';
 import { SEND_LEGS } from './legs';
 import { CALL_LEASE_MS } from './record';
-import { sendLeg } from './send';
+import { selectPartnerRefs, sendLeg } from './send';
 import { type PurposeNamed, settleLeg } from './settle';
 import { legs, payments } from './tables';
 
@@ -47,6 +47,7 @@ function takeDueLegs(ctx: Context) {
     .where(and(inArray(legs.reference, ctx.db.select().from(due)), eq(payments.id, legs.paymentId)))
     .returning({
       ...getTableColumns(legs),
+      ...selectPartnerRefs(legs),
       recipient: payments.recipient,
       description: payments.description,
     });

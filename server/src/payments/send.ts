@@ -1,38 +1,29 @@
 import { BankAccount } from '@zagaye/contract';
-import { inArray, sql } from 'drizzle-orm';
+import { type Column, sql } from 'drizzle-orm';
 import { OUTSIDE, PLATFORM } from '../ledger/accounts';
 import { ledgerAccounts } from '../ledger/tables';
 import type { Context } from '../platform/context';
-import { statement } from '../platform/database';
 import type { TransferStatus } from '../ports/partner';
 import type { Leg, PaymentRow } from './tables';
 
-const selectPartnerRefs = statement((db) =>
-  db
-    .select({ id: ledgerAccounts.id, partnerRef: ledgerAccounts.partnerRef })
-    .from(ledgerAccounts)
-    .where(
-      inArray(ledgerAccounts.id, [
-        sql.placeholder('fromAccountId'),
-        sql.placeholder('toAccountId'),
-      ]),
-    ),
-);
+const selectPartnerRef = (accountId: Column) =>
+  sql<string | null>`(select partner_ref from ${ledgerAccounts} where id = ${accountId})`;
+
+/** The fields that `sendLeg` needs beside a leg, for the `returning` clause that yields the leg. */
+export const selectPartnerRefs = (table: Record<'fromAccountId' | 'toAccountId', Column>) => ({
+  fromPartnerRef: selectPartnerRef(table.fromAccountId),
+  toPartnerRef: selectPartnerRef(table.toAccountId),
+});
 
 /** Asks the partner to carry out a leg. Call it with no transaction open. */
 export async function sendLeg(
   ctx: Context,
-  leg: Leg,
+  leg: Leg & Record<'fromPartnerRef' | 'toPartnerRef', string | null>,
   payment: Pick<PaymentRow, 'recipient' | 'description'>,
 ): Promise<TransferStatus> {
-  const accounts = await selectPartnerRefs(ctx, leg);
-  const refOf = (accountId: string) =>
-    accountId === PLATFORM
-      ? ctx.partner.platformAccountRef
-      : accounts.find(({ id }) => id === accountId)?.partnerRef;
-
-  const fromAccountRef = refOf(leg.fromAccountId);
-  const accountRef = refOf(leg.toAccountId);
+  const { platformAccountRef } = ctx.partner;
+  const fromAccountRef = leg.fromAccountId === PLATFORM ? platformAccountRef : leg.fromPartnerRef;
+  const accountRef = leg.toAccountId === PLATFORM ? platformAccountRef : leg.toPartnerRef;
   const to =
     leg.toAccountId === OUTSIDE
       ? BankAccount.parse(payment.recipient)

@@ -20,7 +20,7 @@ export async function deleteAccount(ctx: Context, areas: Area[], userId: string,
   await checkPin(ctx, userId, pin);
   await transaction(ctx, async (tx) => {
     // With the wallet locked, no payment can start between the check and the erasure.
-    await lockWallets(tx, [userId]);
+    await lockWallets(tx, userId);
     await lockUser(tx, userId);
 
     const reasons = await deletionBlockers(tx, areas, userId);

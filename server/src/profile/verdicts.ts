@@ -119,7 +119,7 @@ export async function applyVerdict(
   };
 
   const outcome = await transaction(ctx, async (tx): Promise<Outcome> => {
-    await lockWallets(tx, [userId]);
+    await lockWallets(tx, userId);
     await tx.db.select().from(users).where(eq(users.id, userId)).for('no key update');
     const [check] = await tx.db
       .update(identityChecks)

@@ -1,5 +1,5 @@
 import { splitAtCap, type Wallet } from '@zagaye/contract';
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { ledgerAccounts } from '../ledger/tables';
 import type { Context, Tx } from '../platform/context';
@@ -43,9 +43,10 @@ const byAccount = statement((db) =>
   selectWallets(db).where(eq(wallets.accountId, sql.placeholder('accountId'))),
 );
 
+// Two placeholders, because PostgreSQL plans a query with an array parameter on every call.
 const lockedByUsers = statement((db) =>
   selectWallets(db)
-    .where(sql`${wallets.userId} = any(${sql.placeholder('userIds')})`)
+    .where(inArray(wallets.userId, [sql.placeholder('userId'), sql.placeholder('otherUserId')]))
     .orderBy(wallets.accountId)
     .for('no key update', { of: [wallets, ledgerAccounts] }),
 );
@@ -58,9 +59,9 @@ export const readWallet = async (ctx: Context, userId: string) =>
 export const readWalletOfAccount = async (ctx: Context, accountId: string) =>
   (await byAccount(ctx, { accountId })).map(withStanding)[0];
 
-/** Locks and reads the wallets that these users have. */
-export const lockWallets = async (tx: Tx, userIds: string[]) =>
-  (await lockedByUsers(tx, { userIds })).map(withStanding);
+/** Locks the wallets of one or two users in account id order, and returns those that exist. */
+export const lockWallets = async (tx: Tx, userId: string, otherUserId = userId) =>
+  (await lockedByUsers(tx, { userId, otherUserId })).map(withStanding);
 
 /** Where money owed to someone who once paid must go, even if that account has since been deleted. */
 export async function readCreditorsWallet(ctx: Context, userId: string): Promise<WalletState> {
