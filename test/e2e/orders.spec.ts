@@ -164,6 +164,11 @@ test('a delivery charge set while the buyer is confirming pays nothing until she
 
   await expect(shown(amaka, 'The total is now ₦11,500')).toBeVisible();
   expect(await stall.balances()).toEqual({ buyer: 50_000, seller: 0 });
+
+  await expect(shown(amaka, '₦172.50')).toBeVisible();
+  await enterPin(amaka, buyer.pin);
+  await expect(shown(amaka, 'Payment successful')).toBeVisible();
+  expect(await stall.balances()).toEqual({ buyer: 38_500, seller: 11_327.5 });
 });
 
 test('the card turns paid even when the socket has silently died', async ({ world, phones }) => {

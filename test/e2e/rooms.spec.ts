@@ -1,5 +1,5 @@
 import { naira, routes } from '@zagaye/contract';
-import { openRoom } from '../server/rooms/fixtures';
+import { join, openRoom } from '../server/rooms/fixtures';
 import { button } from './chat-steps';
 import { addPhotos, confirmPayment, field, openSegment } from './market-steps';
 import { expect, openTab, shown, test } from './support';
@@ -64,4 +64,35 @@ test('a removed member loses the room at once, and can return when the owner all
   await button(owner, 'Allow back Sade Lawal').click();
   await button(member, 'Join room').click();
   await expect(field(member, 'Message')).toBeVisible();
+});
+
+test('a member who is made an admin sees her role in My rooms', async ({ world, phones }) => {
+  const owner = await world.signUp();
+  const member = await world.signUp({ name: 'Dayo Cole' });
+  const room = await openRoom(owner);
+  await join(room, member);
+  const memberPage = await phones.open(member, { path: '/rooms' });
+  await openSegment(memberPage, 'My rooms');
+
+  const ownerPage = await phones.open(owner, { path: `/rooms/${room.id}` });
+  await button(ownerPage, 'Members').click();
+  await ownerPage.getByRole('button', { name: 'Dayo Cole' }).click();
+  await ownerPage.getByRole('button', { name: 'Make admin' }).click();
+
+  await expect(memberPage.getByRole('button', { name: /to join/ })).toHaveText([/Admin$/]);
+});
+
+test('a member finds her room by search and leaves it', async ({ world, phones }) => {
+  const member = await world.signUp();
+  await join(await openRoom(await world.signUp(), { name: 'Ọ̀ṣun Weavers' }), member);
+  const page = await phones.open(member, { path: '/rooms' });
+
+  await page.getByRole('searchbox').fill('osun');
+  const roomCards = page.getByRole('button', { name: /to join/ });
+  await expect(roomCards).toHaveText([/Weavers/]);
+  await roomCards.click();
+  await button(page, 'Leave room').click();
+  await button(page, 'Leave').click();
+
+  await expect(button(page, 'Join room')).toBeVisible();
 });

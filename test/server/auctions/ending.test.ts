@@ -1,6 +1,7 @@
 import { type Auction, naira, routes } from '@zagaye/contract';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { type Member, useWorld } from '../../support/server';
+import { YABA } from '../orders/stall';
 import { bid, reread, runDownTo, startAuction, stockOf } from './fixtures';
 
 const DAY_SECONDS = 86_400;
@@ -60,6 +61,16 @@ it('gives the winner of the only unit an order at her bid, which she can pay', a
   expect([await ada.balance(), await kemi.balance()]).toEqual([naira(10_000), naira(9_850)]);
   await world.advance(2 * DAY_SECONDS);
   expect(await stateAndStock()).toEqual(['paid', 0]);
+});
+
+it('lets the winner drop a delivery charge by choosing pickup', async () => {
+  const id = await win();
+  await ada.call(routes.chooseDelivery, { id, deliverTo: YABA });
+  await kemi.call(routes.priceDelivery, { id, deliveryKobo: naira(90_000) });
+
+  await ada.call(routes.chooseDelivery, { id, deliverTo: null });
+
+  expect(await pay(id)).toMatchObject({ state: 'succeeded', amountKobo: naira(10_000) });
 });
 
 it('is unsold when the winner has not paid in 24 hours', async () => {
