@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Conversation, Message } from '@zagaye/contract';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoViewer } from '@/components/media';
 import { VoicePlayer } from '@/components/media/VoicePlayer';
@@ -52,6 +52,21 @@ export function MessageList({ chat }: { chat: Conversation }) {
     if (justQueuedId) list.current?.scrollToEnd({ animated: false });
   }, [justQueuedId]);
 
+  // FlashList re-renders every mounted row when this function changes.
+  const renderItem = useCallback(
+    ({ item }: { item: ThreadItem }) => (
+      <MessageRow
+        message={item.message}
+        unsent={item.unsent}
+        startsRun={item.startsRun}
+        dayLine={item.startsDay ? formatRelativeDay(item.message.sentAt, now) : undefined}
+        onOpenPhoto={setPhotoUrl}
+        onOpenMenu={setHeld}
+      />
+    ),
+    [now],
+  );
+
   if (items.length === 0 && !hasOlder) {
     return (
       <EmptyState
@@ -84,16 +99,7 @@ export function MessageList({ chat }: { chat: Conversation }) {
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.message.kind}
-        renderItem={({ item }) => (
-          <MessageRow
-            message={item.message}
-            unsent={item.unsent}
-            startsRun={item.startsRun}
-            dayLine={item.startsDay ? formatRelativeDay(item.message.sentAt, now) : undefined}
-            onOpenPhoto={setPhotoUrl}
-            onOpenMenu={setHeld}
-          />
-        )}
+        renderItem={renderItem}
         maintainVisibleContentPosition={FROM_THE_FOOT}
         onStartReached={loadOlder}
         onStartReachedThreshold={0.5}

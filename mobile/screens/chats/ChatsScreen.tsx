@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import type { Conversation } from '@zagaye/contract';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChatRow } from '@/components/chats';
 import { OfflineNotice, TabHeader } from '@/components/shell';
@@ -16,6 +17,10 @@ export function ChatsScreen({ navigation }: TabProps<'Chats'>) {
   const search = typed.trim();
   const list = useChatList(search);
   const refresh = useRefresh(list);
+  const renderItem = useCallback(
+    ({ item }: { item: Conversation }) => <ChatRow chat={item} now={now} />,
+    [now],
+  );
   const startChat = () => navigation.navigate('NewChat');
 
   const header = (
@@ -49,7 +54,7 @@ export function ChatsScreen({ navigation }: TabProps<'Chats'>) {
               {...refresh}
               data={chats}
               keyExtractor={(chat) => chat.id}
-              renderItem={({ item }) => <ChatRow chat={item} now={now} />}
+              renderItem={renderItem}
               onEndReached={list.loadMore}
               keyboardShouldPersistTaps="handled"
               // A chat that moves to the top must come into view there.

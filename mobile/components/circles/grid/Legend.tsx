@@ -1,4 +1,5 @@
 import type { CellLook } from '@zagaye/contract';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/components/ui';
 import { useTightFit } from '@/hooks/circles';
@@ -12,7 +13,7 @@ interface LegendProps {
 }
 
 /** Screen readers skip it, since each cell says its own state. */
-export function Legend({ cancelled }: LegendProps) {
+export const Legend = memo(function Legend({ cancelled }: LegendProps) {
   const styles = useStyles(createStyles);
   const { narrow } = useTightFit();
   const looks: CellLook[] = cancelled ? ['paid', 'refunded'] : ['paid', 'paid_late', 'due', 'late'];
@@ -32,7 +33,7 @@ export function Legend({ cancelled }: LegendProps) {
       ))}
     </View>
   );
-}
+});
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
