@@ -34,7 +34,7 @@ async function busyBuyer(world) {
     [`/chats/${order.conversationId}`, 'Adire'],
     ['/wallet', '₦54,200'],
     [`/circles/${circle.id}`, '0 of 2 paid'],
-    ['/market?segment=buying', 'Awaiting payment'],
+    ['/market?segment=buying', 'Unpaid'],
   ];
   return { ada, kemi, screens };
 }
