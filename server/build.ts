@@ -2,10 +2,13 @@ import { execSync } from 'node:child_process';
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
+import { dependencies as contractDependencies } from '../contract/package.json';
 import { engines } from '../package.json';
-import { dependencies, name, version } from './package.json';
+import { dependencies as serverDependencies, name, version } from './package.json';
 
 const ENTRIES = ['main.ts', 'operator.ts'];
+// The contract is bundled, so the build installs its dependencies too.
+const dependencies = { ...contractDependencies, ...serverDependencies };
 const root = path.join(__dirname, '..');
 const outdir = path.join(root, 'dist');
 
