@@ -67,3 +67,17 @@ test('photos are shrunk to JPEG and uploaded, and one that fails can be retried'
   fireEvent.press(screen.getByLabelText('Remove photo 1'));
   expect(onChange).toHaveBeenLastCalledWith([tall]);
 });
+
+test('an upload in flight shows its progress', async () => {
+  const phone = createPhone();
+  jest.spyOn(phone.api, 'upload').mockImplementation((_route, _file, onProgress) => {
+    onProgress(0.42);
+    return new Promise(() => {});
+  });
+  await renderPart(phone, <Form onChange={jest.fn()} />);
+
+  await press('Add photo');
+  await press('Choose from gallery');
+
+  expect(screen.getByText('42%')).toBeOnTheScreen();
+});
