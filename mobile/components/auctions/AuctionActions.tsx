@@ -5,14 +5,20 @@ import { useAppNavigation, useMe, useOnline } from '@/hooks';
 import { useAuctionPayment } from '@/hooks/auctions';
 import { BidSheet } from './BidSheet';
 
-/** What this user can do about an auction now. */
+/** Anyone but the seller can act on a live `auction`; only the seller and the winner on an ended one. */
+export const hasAuctionActions = (auction: Auction, userId: string) =>
+  auction.state === 'live'
+    ? userId !== auction.sellerId
+    : [auction.sellerId, auction.highestBidderId].includes(userId);
+
+/** The footer of the auction screen. Render it only if `hasAuctionActions` is true. */
 export function AuctionActions({ auction }: { auction: Auction }) {
   const navigation = useAppNavigation();
   const me = useMe();
   const online = useOnline();
   const pay = useAuctionPayment(auction);
   const [isBidding, setIsBidding] = useState(false);
-  const { state, sellerId, highestBidderId, orderId, shopId } = auction;
+  const { state, sellerId, orderId, shopId } = auction;
 
   if (state === 'unsold' && sellerId === me.id) {
     return (
@@ -22,7 +28,7 @@ export function AuctionActions({ auction }: { auction: Auction }) {
       />
     );
   }
-  if (orderId && [sellerId, highestBidderId].includes(me.id)) {
+  if (orderId) {
     return (
       <>
         <Button
@@ -34,7 +40,6 @@ export function AuctionActions({ auction }: { auction: Auction }) {
       </>
     );
   }
-  if (state !== 'live' || sellerId === me.id) return null;
   if (me.tier === 0)
     return <Button label="Verify to bid" onPress={() => navigation.navigate('Verification')} />;
   return (

@@ -1,4 +1,4 @@
-export { AuctionActions } from './AuctionActions';
+export { AuctionActions, hasAuctionActions } from './AuctionActions';
 export { AuctionCard } from './AuctionCard';
 export { AuctionFacts } from './AuctionFacts';
 export { BidRow } from './BidRow';

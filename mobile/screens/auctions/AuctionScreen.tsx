@@ -1,4 +1,4 @@
-import { AuctionActions, AuctionFacts, BidRow } from '@/components/auctions';
+import { AuctionActions, AuctionFacts, BidRow, hasAuctionActions } from '@/components/auctions';
 import { PhotoStrip } from '@/components/market';
 import { OfflineNotice } from '@/components/shell';
 import {
@@ -10,7 +10,7 @@ import {
   SectionLabel,
   Stack,
 } from '@/components/ui';
-import { usePagedItems, useRefresh } from '@/hooks';
+import { useMe, usePagedItems, useRefresh } from '@/hooks';
 import { useShareLink } from '@/hooks/market';
 import type { ScreenProps } from '@/navigation/types';
 import { useGetAuctionQuery, useListBidsInfiniteQuery } from '@/store/auctions';
@@ -23,6 +23,7 @@ export function AuctionScreen({ route }: ScreenProps<'Auction'>) {
   const query = useGetAuctionQuery({ id });
   const history = useListBidsInfiniteQuery({ id, limit: BIDS_SHOWN });
   const { items: bids, loadMore } = usePagedItems(history);
+  const me = useMe();
   const shareLink = useShareLink();
   const known = query.currentData;
   const share = known && (
@@ -42,7 +43,7 @@ export function AuctionScreen({ route }: ScreenProps<'Auction'>) {
           <OfflineNotice query={query} />
         </>
       }
-      footer={known && <AuctionActions auction={known} />}
+      footer={known && hasAuctionActions(known, me.id) && <AuctionActions auction={known} />}
       {...useRefresh(query, history)}
     >
       <QueryState query={query}>

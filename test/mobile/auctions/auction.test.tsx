@@ -114,3 +114,17 @@ test('the seller of an unsold auction can start another', async () => {
     params: { shopId: auction.shopId },
   });
 });
+
+test.each([
+  ['the seller of a live auction', (userId) => ({ sellerId: userId })],
+  ['a visitor to an unsold auction', () => ({ state: 'unsold' })],
+  ['a visitor to a sold auction', () => ({ state: 'paid', orderId: randomUUID() })],
+])('%s is offered no action', async (_viewer, getOverrides) => {
+  const phone = createPhone();
+  const auction = anAuction(getOverrides(phone.user.id));
+  phone.api.reply(routes.getAuction, auction);
+  await renderScreen(phone, 'Auction', { auctionId: auction.id });
+
+  expect(screen.getByText(auction.title)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Place a bid|View order|Start another/ })).toBeNull();
+});
