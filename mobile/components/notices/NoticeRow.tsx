@@ -19,19 +19,20 @@ const ICONS: Record<string, IconName> = {
 
 interface NoticeRowProps {
   notice: Notice;
+  isNew: boolean;
   now: Date;
   onPress: () => void;
 }
 
 /** Shows all of its text, since a notice has no screen of its own. */
-export function NoticeRow({ notice, now, onPress }: NoticeRowProps) {
+export function NoticeRow({ notice, isNew, now, onPress }: NoticeRowProps) {
   const styles = useStyles(createStyles);
   const [subject = ''] = notice.link.split('/');
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <IconDisc
         icon={ICONS[subject] ?? 'notifications-outline'}
-        tone={notice.read ? 'neutral' : 'accent'}
+        tone={isNew ? 'accent' : 'neutral'}
       />
       <Stack fill gap="xxs">
         <Text variant="subhead" weight="semibold">
@@ -44,7 +45,7 @@ export function NoticeRow({ notice, now, onPress }: NoticeRowProps) {
           <Text variant="caption" tone="secondary">
             {formatRelativeDay(notice.createdAt, now)}, {formatTime(notice.createdAt)}
           </Text>
-          {!notice.read && <Pill label="New" tone="accent" />}
+          {isNew && <Pill label="New" tone="accent" />}
         </Row>
       </Stack>
     </Touchable>

@@ -4,6 +4,7 @@ import { NoticeRow } from '@/components/notices/NoticeRow';
 import { OfflineNotice, PagedList } from '@/components/shell';
 import { EmptyState, Header, Screen } from '@/components/ui';
 import { useNow, useOnline } from '@/hooks';
+import { useNewNoticeIds } from '@/hooks/notices/useNewNoticeIds';
 import { useOpenLink } from '@/navigation/useOpenLink';
 import { useListNoticesInfiniteQuery, useMarkNoticesReadMutation } from '@/store/notices';
 import { itemsOf } from '@/store/pages';
@@ -16,6 +17,7 @@ export function NoticesScreen() {
   const online = useOnline();
   const focused = useIsFocused();
 
+  const newIds = useNewNoticeIds(itemsOf(notices.data), notices.fulfilledTimeStamp);
   const upToId = itemsOf(notices.data).find((notice) => !notice.read)?.id;
   useEffect(() => {
     if (upToId && focused && online) void markRead({ upToId });
@@ -28,7 +30,12 @@ export function NoticesScreen() {
         query={notices}
         keyExtractor={(notice) => notice.id}
         renderItem={({ item }) => (
-          <NoticeRow notice={item} now={now} onPress={() => openLink(item.link)} />
+          <NoticeRow
+            notice={item}
+            isNew={newIds.has(item.id)}
+            now={now}
+            onPress={() => openLink(item.link)}
+          />
         )}
         empty={
           <EmptyState

@@ -21,6 +21,36 @@ test('the bell counts unread notices until their screen has been opened', async 
   expect(phone.api.callsTo(routes.markNoticesRead)).toEqual([{ upToId: notice.id }]);
 });
 
+describe('a notice that the screen has marked read', () => {
+  async function openUnreadNotice() {
+    const phone = createPhone();
+    const notice = aNotice();
+    phone.api.reply(routes.listNotices, onePage(notice));
+    phone.api.reply(routes.markNoticesRead, { count: 0 });
+    await renderApp(phone);
+    fireEvent.press(screen.getByRole('button', { name: /^Notices/ }));
+    await screen.findByText('New');
+    phone.api.reply(routes.listNotices, onePage({ ...notice, read: true, body: 'Refetched' }));
+    return phone;
+  }
+
+  test('stays new after a refetch', async () => {
+    const phone = await openUnreadNotice();
+    await phone.setOnline(false);
+    await phone.setOnline(true);
+    await screen.findByText('Refetched');
+    expect(screen.getByText('New')).toBeOnTheScreen();
+  });
+
+  test('is not new on the next visit', async () => {
+    await openUnreadNotice();
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    fireEvent.press(await screen.findByRole('button', { name: /^Notices/ }));
+    await screen.findByText('Refetched');
+    expect(screen.queryByText('New')).toBeNull();
+  });
+});
+
 describe.each([
   ['chats', 'Conversation', 'conversationId'],
   ['orders', 'Order', 'orderId'],
