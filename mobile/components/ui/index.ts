@@ -31,7 +31,7 @@ export { Touchable } from './Touchable';
 export { AmountField } from './fields/AmountField';
 export { ChoiceGroup } from './fields/ChoiceGroup';
 export { CodeField } from './fields/CodeField';
-export { DateField, DateTimeField } from './fields/DateField';
+export { DateField } from './fields/DateField';
 export { Field } from './fields/Field';
 export {
   FormAmountField,
@@ -41,11 +41,9 @@ export {
   FormPhoneField,
   FormTextField,
 } from './fields/FormFields';
-export { PhoneField } from './fields/PhoneField';
 export { PinPad } from './fields/PinPad';
 export { QuantityStepper } from './fields/QuantityStepper';
 export { SearchField } from './fields/SearchField';
-export { TextField } from './fields/TextField';
 export { InsideGutter } from './gutter';
 export { useLayer } from './layers';
 export { EmptyState } from './states/EmptyState';

@@ -4,6 +4,7 @@ import { useStyles, type Theme } from '@/theme';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 export interface FieldProps {
   /** Stands above the control, and is its name for a screen reader. */
@@ -17,6 +18,7 @@ export interface FieldProps {
 /** The label, hint and error around a control. The control carries the label as its own name. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>) {
   const styles = useStyles(createStyles);
+  useErrorAnnouncement(error);
   return (
     <Stack gap="xs">
       <Text aria-hidden variant="footnote" weight="medium" tone="secondary">

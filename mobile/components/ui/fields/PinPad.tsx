@@ -7,6 +7,7 @@ import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const PIN_LENGTH = 4;
 const DIGIT_ROWS = ['123', '456', '789'];
@@ -40,6 +41,7 @@ export function PinPad({
   const digits = useRef('');
   const [entered, setEntered] = useState(0);
   const locked = busy || disabled;
+  useErrorAnnouncement(error);
 
   function press(key: string) {
     if (locked) return;
