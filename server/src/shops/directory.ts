@@ -50,18 +50,26 @@ export async function listShops(
       .where(and(inRange, condition))
       .orderBy(desc(shops.serial))
       .limit(limit + 1);
-  const sells = (typed: string) =>
+  const hasItemOnSale = (itemCondition?: SQL) =>
     exists(
       ctx.db
         .select({ id: items.id })
         .from(items)
-        .where(and(eq(items.shopId, shops.id), onSale, hasWords(items.titleWords, typed))),
+        .where(and(eq(items.shopId, shops.id), onSale, itemCondition)),
     );
   // A page from each side, where one "or" could use neither index.
   const matches = (typed: string) =>
-    inArray(shops.id, union(pageWhere(hasWords(shops.nameWords, typed)), pageWhere(sells(typed))));
+    inArray(
+      shops.id,
+      union(
+        pageWhere(hasWords(shops.nameWords, typed)),
+        pageWhere(hasItemOnSale(hasWords(items.titleWords, typed))),
+      ),
+    );
+  // Browsing omits shops with no item on sale. `ownerId` and `search` still find them.
+  const isListed = and(inRange, ownerId ? undefined : hasItemOnSale());
 
-  const rows = await selectShops(ctx, search ? matches(search) : inRange)
+  const rows = await selectShops(ctx, search ? matches(search) : isListed)
     .orderBy(desc(shops.serial))
     .limit(limit + 1);
 

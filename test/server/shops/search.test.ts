@@ -78,3 +78,10 @@ it("finds one person's shop, and searches within it", async () => {
   const { items } = await kemi.call(routes.listShopItems, { id: shops[0]!.id, search: 'ank' });
   expect(items).toMatchObject([{ title: 'Ankara' }]);
 });
+
+it('lists a shop with no item on sale only when it is searched for', async () => {
+  await sellerOf('Vacant Stall', []);
+
+  expect(await namesFor('')).not.toContain('Vacant Stall');
+  expect(await namesFor('vacant')).toEqual(['Vacant Stall']);
+});
