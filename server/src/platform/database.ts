@@ -9,7 +9,7 @@ const MIGRATION_LOCK = 0x5a616761;
 const UNIQUE_VIOLATION = '23505';
 const DEADLOCK = '40P01';
 // The default cost models a spinning disk, and has the planner scan a table to join a page of rows.
-const SESSION_OPTIONS = '-c random_page_cost=1.1';
+const SET_PLANNER_COST = 'set random_page_cost = 1.1';
 
 const databaseErrorIn = (error: unknown) =>
   error instanceof Error && error.cause instanceof pg.DatabaseError ? error.cause : undefined;
@@ -19,7 +19,8 @@ export function createPool(databaseUrl: string, log: Logger, max: number): pg.Po
     connectionString: databaseUrl,
     max,
     application_name: 'zagaye',
-    options: SESSION_OPTIONS,
+    // Not a startup option, which a pooler such as PgBouncer would reject.
+    onConnect: (client) => client.query(SET_PLANNER_COST),
   });
   // Without both listeners, a dropped connection would end the process.
   pool.on('error', () => {});
