@@ -1,6 +1,7 @@
-import { and, eq, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, notInArray, sql, type WithSubquery } from 'drizzle-orm';
 import type { Tx } from '../platform/context';
 import { placeholders, statement } from '../platform/database';
+import { OUTSIDE, PLATFORM } from './accounts';
 import { ledgerAccounts, postings } from './tables';
 
 interface Move {
@@ -10,88 +11,100 @@ interface Move {
   amountKobo: number;
 }
 
-// PLATFORM and OUTSIDE keep no running balance, so that no payment waits for their row locks.
-const hasRunningBalance = sql`${ledgerAccounts.kind} in ('wallet', 'pot')`;
+type BalanceChange = {
+  accountId: string;
+  netChangeKobo: number;
+  reservedChangeKobo: number;
+  /** The partner has taken the money or is owed it, so a shortfall becomes a receivable. */
+  forced: boolean;
+};
 
-/** With `forced`, the partner has taken the money or is owed it: a shortfall becomes a receivable. */
-function buildBalanceChange(change: Record<'net' | 'reserved' | 'forced', SQLWrapper>) {
-  const netKobo = sql`${ledgerAccounts.netKobo} + (${change.net})`;
-  const reservedKobo = sql`${ledgerAccounts.reservedKobo} + (${change.reserved})`;
+// These keep no running balance, so that no payment waits for their row locks.
+const SYSTEM_ACCOUNT_IDS = [PLATFORM, OUTSIDE];
+
+/** Builds the update of one account. Its placeholders are the fields of `BalanceChange`. */
+export function buildBalanceUpdate(db: Tx['db'], ...ctes: WithSubquery[]) {
+  const change = placeholders('accountId', 'netChangeKobo', 'reservedChangeKobo', 'forced');
+  const netKobo = sql`${ledgerAccounts.netKobo} + ${change.netChangeKobo}`;
+  const reservedKobo = sql`${ledgerAccounts.reservedKobo} + ${change.reservedChangeKobo}`;
   const shortfall = sql`greatest(0, (${reservedKobo}) - (${netKobo}))`;
-  return {
-    netKobo,
-    reservedKobo,
-    // Unforced, the receivable can only shrink, so the table's constraint rejects an overdraft.
-    receivableKobo: sql`case when ${change.forced} then ${shortfall}
-      else least(${ledgerAccounts.receivableKobo}, ${shortfall}) end`,
-  };
-}
-
-/** The query behind `reserve`. Its placeholders are `accountId`, `reserveKobo` and `forced`. */
-export function buildReservation(db: Tx['db']) {
-  const { accountId, reserveKobo, forced } = placeholders('accountId', 'reserveKobo', 'forced');
   return db
+    .with(...ctes)
     .update(ledgerAccounts)
-    .set(buildBalanceChange({ net: sql`0`, reserved: reserveKobo, forced }))
-    .where(and(eq(ledgerAccounts.id, accountId), hasRunningBalance));
+    .set({
+      netKobo,
+      reservedKobo,
+      // Unforced, the receivable can only shrink, so the table's constraint rejects an overdraft.
+      receivableKobo: sql`case when ${change.forced} then ${shortfall}
+        else least(${ledgerAccounts.receivableKobo}, ${shortfall}) end`,
+    })
+    .where(
+      and(
+        eq(ledgerAccounts.id, change.accountId),
+        notInArray(ledgerAccounts.id, SYSTEM_ACCOUNT_IDS),
+      ),
+    )
+    .returning({
+      id: ledgerAccounts.id,
+      netKobo: ledgerAccounts.netKobo,
+      reservedKobo: ledgerAccounts.reservedKobo,
+    });
 }
 
-const updateReservation = statement(buildReservation);
+const updateBalance = statement((db) => buildBalanceUpdate(db));
+
+const updateBalanceAndInsertPosting = statement((db) => {
+  const insert = db.insert(postings).values({
+    ...placeholders('reference', 'reversal', 'postedAt'),
+    ...placeholders('fromAccountId', 'toAccountId', 'amountKobo'),
+  });
+  return buildBalanceUpdate(db, db.$with('posting').as(insert));
+});
 
 export async function reserve(tx: Tx, accountId: string, kobo: number, { forced = false } = {}) {
-  await updateReservation(tx, { accountId, reserveKobo: kobo, forced });
+  await updateBalance(tx, { accountId, netChangeKobo: 0, reservedChangeKobo: kobo, forced });
 }
 
 export const unreserve = (tx: Tx, move: Move) => reserve(tx, move.fromAccountId, -move.amountKobo);
 
-/** Inserts a posting and updates both accounts, which it locks in id order, in one round trip. */
-const applyPosting = statement((db) => {
-  const posting = {
-    ...placeholders('reference', 'reversal', 'postedAt'),
-    ...placeholders('fromAccountId', 'toAccountId', 'amountKobo'),
+/**
+ * Inserts the posting, and updates and returns its accounts in id order. Each account has its own
+ * statement: one that locks both rows and then updates them deadlocks on a contended account.
+ */
+async function applyPosting(tx: Tx, posting: Move & { reversal: boolean }) {
+  const { fromAccountId, toAccountId, amountKobo, reversal } = posting;
+  const debit: BalanceChange = {
+    accountId: fromAccountId,
+    netChangeKobo: -amountKobo,
+    // A reversal has no reservation behind it.
+    reservedChangeKobo: reversal ? 0 : -amountKobo,
+    forced: reversal,
   };
-  const isDebited = eq(ledgerAccounts.id, posting.fromAccountId);
-  const isCredited = eq(ledgerAccounts.id, posting.toAccountId);
-  const selectAmountIf = (condition: SQLWrapper) =>
-    sql`case when ${condition} then ${posting.amountKobo}::bigint else 0 end`;
-  const lockedIds = db
-    .select({ id: ledgerAccounts.id })
-    .from(ledgerAccounts)
-    .where(and(or(isDebited, isCredited), hasRunningBalance))
-    .orderBy(ledgerAccounts.id)
-    .for('no key update');
+  const credit: BalanceChange = {
+    accountId: toAccountId,
+    netChangeKobo: amountKobo,
+    reservedChangeKobo: 0,
+    forced: false,
+  };
+  const [first, second] = fromAccountId < toAccountId ? [debit, credit] : [credit, debit];
 
-  return db
-    .with(db.$with('posting').as(db.insert(postings).values(posting)))
-    .update(ledgerAccounts)
-    .set(
-      buildBalanceChange({
-        net: sql`${selectAmountIf(isCredited)} - ${selectAmountIf(isDebited)}`,
-        // A reversal has no reservation behind it.
-        reserved: sql`-${selectAmountIf(sql`${isDebited} and not ${posting.reversal}`)}`,
-        forced: sql`${isDebited} and ${posting.reversal}`,
-      }),
-    )
-    .where(sql`${ledgerAccounts.id} = any(array${lockedIds})`)
-    .returning({
-      id: ledgerAccounts.id,
-      freeKobo: sql`${ledgerAccounts.netKobo} - ${ledgerAccounts.reservedKobo}`.mapWith(Number),
-    });
-});
+  const firstRows = SYSTEM_ACCOUNT_IDS.includes(first.accountId)
+    ? []
+    : await updateBalance(tx, first);
+  const postedAt = tx.clock.now();
+  const secondRows = await updateBalanceAndInsertPosting(tx, { ...posting, ...second, postedAt });
+  return [...firstRows, ...secondRows];
+}
 
 /** Moves reserved money, and returns the unreserved balance of the credited account. */
 export async function post(tx: Tx, move: Move): Promise<number> {
-  const accounts = await applyPosting(tx, { ...move, reversal: false, postedAt: tx.clock.now() });
-  return accounts.find(({ id }) => id === move.toAccountId)?.freeKobo ?? 0;
+  const accounts = await applyPosting(tx, { ...move, reversal: false });
+  const credited = accounts.findLast(({ id }) => id === move.toAccountId);
+  return credited ? credited.netKobo - credited.reservedKobo : 0;
 }
 
 /** Posts the opposite of `move`, whether or not its receiver still has the money. */
 export async function postReversal(tx: Tx, move: Move) {
-  await applyPosting(tx, {
-    ...move,
-    fromAccountId: move.toAccountId,
-    toAccountId: move.fromAccountId,
-    reversal: true,
-    postedAt: tx.clock.now(),
-  });
+  const { fromAccountId: toAccountId, toAccountId: fromAccountId } = move;
+  await applyPosting(tx, { ...move, fromAccountId, toAccountId, reversal: true });
 }

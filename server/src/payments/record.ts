@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { after, SECOND_MS } from '@zagaye/contract';
 import { getTableColumns } from 'drizzle-orm';
-import { buildReservation } from '../ledger/book';
+import { buildBalanceUpdate } from '../ledger/book';
 import type { Tx } from '../platform/context';
 import { placeholders, statement } from '../platform/database';
 import { newReference } from '../platform/reference';
@@ -35,7 +35,7 @@ const insertPayment = statement((db) =>
   db
     .with(
       db.$with('inserted_legs').as(buildLegsInsert(db)),
-      db.$with('reservation').as(buildReservation(db)),
+      db.$with('reservation').as(buildBalanceUpdate(db)),
     )
     .insert(payments)
     .values({
@@ -106,7 +106,8 @@ export async function recordPayment(
     ...values,
     legsJson: JSON.stringify(legs),
     accountId: values.fromAccountId,
-    reserveKobo: debitOf(values),
+    netChangeKobo: 0,
+    reservedChangeKobo: debitOf(values),
     forced,
   });
   const { fromPartnerRef, toPartnerRef, ...payment } = inserted!;
