@@ -16,6 +16,7 @@ import {
   devDatabaseUrl,
   dropDatabase,
   siblingDatabase,
+  withConnection,
 } from '../../../dev/server/database';
 import { mediaFolderOf } from '../../../dev/server/dev-server';
 import { createLogger } from '../../../server/src/platform/log';
@@ -23,6 +24,8 @@ import { createLogger } from '../../../server/src/platform/log';
 export type WorldOptions = Pick<BackendOptions, 'port' | 'consolePort' | 'ports' | 'startAt'> & {
   /** The URL of a database to start from a copy of, with its uploads. */
   templateUrl?: string;
+  /** SQL to restore into the empty database before the server migrates it. */
+  sqlDump?: string;
 };
 
 /** A Tuesday, 09:00 in Lagos. The clock runs on from here. */
@@ -44,7 +47,7 @@ export async function createScratchDatabase(templateUrl?: string) {
 }
 
 /** A real server and its stand-ins, on free ports and a database of their own. */
-export async function startWorld({ templateUrl, ...options }: WorldOptions = {}) {
+export async function startWorld({ templateUrl, sqlDump, ...options }: WorldOptions = {}) {
   const logs: Record<string, unknown>[] = [];
   const log = createLogger('info', {
     write(line) {
@@ -55,6 +58,7 @@ export async function startWorld({ templateUrl, ...options }: WorldOptions = {})
   });
 
   const database = await createScratchDatabase(templateUrl);
+  if (sqlDump) await withConnection(database.url, (client) => client.query(sqlDump));
   const backend = await startBackend({
     databaseUrl: database.url,
     log,
