@@ -32,17 +32,18 @@ export const MessageRow = memo(function MessageRow({
   const sender = message.sender ?? DELETED_SENDER;
   const writtenByMe = message.senderId === me.id && !message.refId;
   const openMenu = () => onOpenMenu(message);
-  const line = (words: string | null) => (
-    <Text variant="footnote" tone="secondary" align="center" style={styles.line}>
-      {words}
-    </Text>
-  );
 
   return (
     <View testID="message">
-      {dayLine ? line(dayLine) : null}
+      {dayLine ? (
+        <Text variant="footnote" weight="semibold" align="center" style={styles.line}>
+          {dayLine}
+        </Text>
+      ) : null}
       {message.kind === 'system' ? (
-        line(message.body)
+        <Text variant="footnote" tone="secondary" align="center" style={styles.line}>
+          {message.body}
+        </Text>
       ) : (
         // Only a text row is one stop for a screen reader: the others hold buttons of their own.
         <Pressable
