@@ -3,9 +3,8 @@ import { MINUTE_MS, naira, routes } from '@zagaye/contract';
 import { bid, reread, runDownTo, startAuction } from '../server/auctions/fixtures';
 import { join, openRoom } from '../server/rooms/fixtures';
 import { addItem, openShop } from '../server/shops/fixtures';
-import { button } from './chat-steps';
 import { confirmPayment, field, openSegment } from './market-steps';
-import { expect, shown, test } from './support';
+import { expect, getButton, shown, test } from './support';
 
 const bidding = (page: Page) => page.getByRole('group', { name: 'Bidding' });
 
@@ -21,8 +20,8 @@ test('acceptance: auction extension', async ({ world, phones }) => {
   ]);
   await expect(bidding(seller)).toContainText(/(0m \d\ds|1m 00s) left/);
 
-  await button(bidder, 'Place a bid').click();
-  await button(bidder, 'Bid ₦5,000').click();
+  await getButton(bidder, 'Place a bid').click();
+  await getButton(bidder, 'Bid ₦5,000').click();
 
   await expect(bidding(bidder)).toContainText('You have the highest bid');
   await expect(bidding(seller)).toContainText('Ada Obi has the highest bid');
@@ -42,13 +41,13 @@ test('an auction posted in a room is won and paid for', async ({ world, phones }
 
   const seller = await phones.open(kemi, { path: '/market' });
   await openSegment(seller, 'My Shop');
-  await button(seller, 'Start auction').click();
-  await button(seller, 'Pick an item').click();
+  await getButton(seller, 'Start auction').click();
+  await getButton(seller, 'Pick an item').click();
   await seller.getByRole('dialog').getByRole('button', { name: 'Adire, 5 yards' }).click();
   await field(seller, 'Starting bid').fill('5,000');
   await field(seller, 'Minimum increment').fill('500');
   await seller.getByRole('checkbox', { name: room.name }).click();
-  await button(seller, 'Start auction').click();
+  await getButton(seller, 'Start auction').click();
   await expect(bidding(seller)).toContainText('No bids yet');
   const auction = (await kemi.call(routes.listAuctions, { shopId: shop.id })).items[0]!;
 
@@ -57,18 +56,18 @@ test('an auction posted in a room is won and paid for', async ({ world, phones }
   await expect(card).toContainText('₦5,000');
   await bid(tunde, auction, 6_000);
   await expect(card).toContainText('₦6,000');
-  await button(buyer, 'View and bid').click();
-  await button(buyer, 'Place a bid').click();
+  await getButton(buyer, 'View and bid').click();
+  await getButton(buyer, 'Place a bid').click();
   await field(buyer, 'Your bid').fill('6,200');
-  await button(buyer, 'Bid ₦6,200').click();
+  await getButton(buyer, 'Bid ₦6,200').click();
   await expect(shown(buyer, 'Bid at least ₦6,500.')).toBeVisible();
   await field(buyer, 'Your bid').fill('10000');
-  await button(buyer, 'Bid ₦10,000').click();
+  await getButton(buyer, 'Bid ₦10,000').click();
   await expect(bidding(seller)).toContainText('₦10,000');
 
   await runDownTo(world, auction, 0);
   await expect(bidding(buyer)).toContainText('You won this auction');
-  await button(buyer, 'Pay now').click();
+  await getButton(buyer, 'Pay now').click();
   await confirmPayment(buyer, ada.pin);
 
   await expect(bidding(buyer)).toContainText('You won and paid');

@@ -1,14 +1,6 @@
 import { routes } from '@zagaye/contract';
-import {
-  button,
-  marks,
-  sendPhoto,
-  sendText,
-  sendVoiceNote,
-  thread,
-  twoFriends,
-} from './chat-steps';
-import { expect, goOffline, goOnline, shown, stallSocket, test } from './support';
+import { marks, sendPhoto, sendText, sendVoiceNote, thread, twoFriends } from './chat-steps';
+import { expect, getButton, goOffline, goOnline, shown, stallSocket, test } from './support';
 
 test('acceptance: offline message', async ({ world, phones }) => {
   const { ada, bola, id } = await twoFriends(world);
@@ -86,8 +78,8 @@ test('a refused message shows as failed, and goes on retry once the block is lif
 }) => {
   const { ada, bola, path } = await twoFriends(world);
   const [hers, his] = [await phones.open(ada, { path }), await phones.open(bola, { path })];
-  await button(his, 'More options').click();
-  await button(his, 'Block').click();
+  await getButton(his, 'More options').click();
+  await getButton(his, 'Block').click();
   await his
     .getByRole('dialog', { name: 'Block Ada Obi?' })
     .getByRole('button', { name: 'Block' })
@@ -96,9 +88,9 @@ test('a refused message shows as failed, and goes on retry once the block is lif
 
   await sendText(hers, 'Hello?');
   await expect(marks(hers, 'Failed')).toBeVisible();
-  await button(his, 'Unblock').click();
-  await expect(button(his, 'Attach')).toBeVisible();
-  await button(hers, 'Retry').click();
+  await getButton(his, 'Unblock').click();
+  await expect(getButton(his, 'Attach')).toBeVisible();
+  await getButton(hers, 'Retry').click();
 
   await expect(thread(his)).toContainText('Hello?');
   await expect(marks(hers, 'Sent')).toBeVisible();

@@ -1,14 +1,6 @@
 import { routes } from '@zagaye/contract';
-import {
-  button,
-  marks,
-  sendPhoto,
-  sendText,
-  sendVoiceNote,
-  thread,
-  twoFriends,
-} from './chat-steps';
-import { expect, shown, test } from './support';
+import { marks, sendPhoto, sendText, sendVoiceNote, thread, twoFriends } from './chat-steps';
+import { expect, getButton, shown, test } from './support';
 
 test('two phones chat live, with unread counts', async ({ world, phones }) => {
   const ada = await world.signUp({ name: 'Ada Obi', tier: 0 });
@@ -16,7 +8,7 @@ test('two phones chat live, with unread counts', async ({ world, phones }) => {
   const [hers, his] = [await phones.open(ada), await phones.open(bola)];
   await expect(shown(his, 'No chats yet')).toBeVisible();
 
-  await button(hers, 'Start a chat').click();
+  await getButton(hers, 'Start a chat').click();
   await hers
     .getByRole('searchbox', { name: 'Name or phone number' })
     .fill(bola.phone.replace('+234', '0'));
@@ -33,7 +25,7 @@ test('two phones chat live, with unread counts', async ({ world, phones }) => {
   await sendText(his, 'Yes o, last one.');
   await expect(thread(hers)).toContainText('Yes o, last one.');
 
-  await button(his, 'Back').click();
+  await getButton(his, 'Back').click();
   await expect(row).toContainText('Yes o, last one.');
   await expect(row.getByRole('img', { name: 'unread' })).toBeHidden();
   await expect
@@ -49,30 +41,30 @@ test('a group is made, talked in, and closed to a member who is removed', async 
   const chidi = await world.signUp({ name: 'Chidi Eze', tier: 0 });
   const [hers, his] = [await phones.open(ada), await phones.open(bola)];
 
-  await button(hers, 'New chat').click();
-  await button(hers, 'New group').click();
+  await getButton(hers, 'New chat').click();
+  await getButton(hers, 'New group').click();
   await hers.getByRole('textbox', { name: 'Group name' }).fill('Choir');
   await hers.getByRole('checkbox', { name: 'Bola Ade' }).click();
-  await button(hers, 'Create group').click();
+  await getButton(hers, 'Create group').click();
   await sendText(hers, 'Practice is at five');
   await his.getByRole('button', { name: 'Ada: Practice is at five' }).click();
 
-  await button(hers, 'Group info').click();
-  await button(hers, 'Add people').click();
+  await getButton(hers, 'Group info').click();
+  await getButton(hers, 'Add people').click();
   await hers.getByRole('searchbox').fill(chidi.phone);
   await hers.getByRole('checkbox', { name: 'Chidi Eze' }).click();
-  await button(hers, 'Add to group').click();
+  await getButton(hers, 'Add to group').click();
   await expect(thread(his)).toContainText('Chidi Eze was added');
   await expect(shown(his, '3 members')).toBeVisible();
 
-  await button(hers, 'Bola Ade').click();
-  await button(hers, 'Remove from group').click();
-  await button(hers, 'Remove').click();
+  await getButton(hers, 'Bola Ade').click();
+  await getButton(hers, 'Remove from group').click();
+  await getButton(hers, 'Remove').click();
   await expect(shown(his, 'You aren’t in this chat')).toBeVisible();
 
-  await button(hers, 'Leave group').click();
-  await button(hers, 'Leave').click();
-  await expect(button(hers, 'New chat')).toBeVisible();
+  await getButton(hers, 'Leave group').click();
+  await getButton(hers, 'Leave').click();
+  await expect(getButton(hers, 'New chat')).toBeVisible();
   await expect(shown(hers, 'Choir')).toBeHidden();
 });
 
@@ -81,8 +73,8 @@ test('a photo arrives as a thumbnail and opens full size', async ({ world, phone
   const [hers, his] = [await phones.open(ada, { path }), await phones.open(bola, { path })];
   await sendPhoto(hers);
 
-  await expect(button(his, 'Open photo').locator('img')).toHaveJSProperty('naturalWidth', 480);
-  await button(his, 'Open photo').click();
+  await expect(getButton(his, 'Open photo').locator('img')).toHaveJSProperty('naturalWidth', 480);
+  await getButton(his, 'Open photo').click();
   await expect(his.getByRole('img', { name: 'The photo at full size' })).toHaveJSProperty(
     'naturalWidth',
     1600,
@@ -99,12 +91,12 @@ test('a voice note is recorded while held, and plays to its end with progress', 
   await expect(marks(hers, 'Sent')).toBeVisible();
 
   await his.getByRole('button', { name: /Voice note · 0:\d\d/ }).click();
-  await button(his, 'Play voice note').click();
+  await getButton(his, 'Play voice note').click();
   await expect(his.getByRole('progressbar', { name: 'Played' })).toHaveAttribute(
     'aria-valuenow',
     /^[1-9]/,
   );
-  await expect(button(his, 'Play voice note')).toBeVisible();
+  await expect(getButton(his, 'Play voice note')).toBeVisible();
 });
 
 test('history pages back without moving what is on screen', async ({ world, phones }) => {

@@ -1,8 +1,7 @@
 import { naira, routes } from '@zagaye/contract';
-import { expect, openTab, shown, test } from './support';
+import { expect, getButton, openTab, shown, test } from './support';
 import { signInOnScreen } from './support/onboarding';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 test('a link opens after a sign-in, with Chats behind it', async ({ world, phones }) => {
@@ -16,7 +15,7 @@ test('a link opens after a sign-in, with Chats behind it', async ({ world, phone
   await signInOnScreen(page, world, ada);
 
   await expect(shown(page, 'Adire by the yard')).toBeVisible();
-  await button(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await expect(heading(page, 'Chats')).toBeVisible();
   await expect(page).toHaveURL('/');
 });
@@ -72,6 +71,6 @@ test('each tab has an address, and a broken link leads nowhere worse than Chats'
   }
   await page.goto('/orders/cut-short');
   await expect(page.getByRole('alert')).toBeVisible();
-  await button(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await expect(heading(page, 'Chats')).toBeVisible();
 });

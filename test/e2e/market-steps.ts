@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { plainPhoto } from '../server/shops/fixtures';
-import { button } from './chat-steps';
-import { enterPin, expect, shown } from './support';
+import { enterPin, expect, getButton, shown } from './support';
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
@@ -15,8 +14,8 @@ export async function addPhotos(page: Page, ...colors: string[]) {
     buffer: await plainPhoto(color),
   }));
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
-  await button(page, 'Choose from gallery').click();
+  await getButton(page, 'Add photo').click();
+  await getButton(page, 'Choose from gallery').click();
   await (await chooser).setFiles(await Promise.all(files));
   await expect(page.getByRole('img', { name: `Photo ${colors.length}` })).toBeVisible();
 }
@@ -24,5 +23,5 @@ export async function addPhotos(page: Page, ...colors: string[]) {
 export async function confirmPayment(page: Page, pin: string) {
   await enterPin(page, pin);
   await expect(shown(page, 'Payment successful')).toBeVisible();
-  await button(page, 'Done').click();
+  await getButton(page, 'Done').click();
 }

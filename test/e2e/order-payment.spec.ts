@@ -1,7 +1,6 @@
 import { naira } from '@zagaye/contract';
 import { openStall } from '../server/orders/stall';
-import { button } from './chat-steps';
-import { enterPin, expect, shown, test } from './support';
+import { enterPin, expect, getButton, shown, test } from './support';
 
 test('an order above the balance leads to Add money with the shortfall', async ({
   world,
@@ -12,8 +11,8 @@ test('an order above the balance leads to Add money with the shortfall', async (
   const { id } = await stall.order({}, buyer);
   const page = await phones.open(buyer, { path: `/orders/${id}` });
 
-  await button(page, 'Pay ₦10,000').click();
-  await button(page, 'Add money').click();
+  await getButton(page, 'Pay ₦10,000').click();
+  await getButton(page, 'Add money').click();
 
   await expect(shown(page, 'You need ₦2,500 more')).toBeVisible();
 });
@@ -26,9 +25,9 @@ test('five items at ₦5,000,000 show the limit and lead to verification', async
   const { id } = await order({ lines: [{ itemId: item.id, qty: 5 }] });
   const page = await phones.open(buyer, { path: `/orders/${id}` });
 
-  await button(page, 'Pay ₦25,000,000').click();
+  await getButton(page, 'Pay ₦25,000,000').click();
   await expect(page.getByRole('alert')).toContainText('₦50,000');
-  await button(page, 'Verify more').click();
+  await getButton(page, 'Verify more').click();
 
   await expect(page).toHaveURL('/verification');
 });
@@ -40,14 +39,14 @@ test('the last unit sells during PIN entry: nothing is paid, and the order can b
   const { buyer, ...stall } = await openStall(world, { stock: 1 });
   const { id } = await stall.order();
   const page = await phones.open(buyer, { path: `/orders/${id}` });
-  await button(page, 'Pay ₦10,000').click();
+  await getButton(page, 'Pay ₦10,000').click();
   await expect(shown(page, '₦150')).toBeVisible();
 
   await stall.paidOrder({}, await world.signUp({ balanceKobo: naira(10_000) }));
   await enterPin(page, buyer.pin);
   await expect(shown(page, 'Only 0 left')).toBeVisible();
-  await button(page, 'Back to the order').click();
-  await button(page, 'Cancel order').click();
+  await getButton(page, 'Back to the order').click();
+  await getButton(page, 'Cancel order').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel order' }).click();
 
   await expect(shown(page, 'Cancelled', { exact: true })).toBeVisible();
@@ -59,8 +58,8 @@ test("an order's receipt opens from the order and can be shared", async ({ world
   const { id } = await paidOrder();
   const page = await phones.open(buyer, { path: `/orders/${id}` });
 
-  await button(page, 'Payment receipt').click();
-  await button(page, 'Share receipt').click();
+  await getButton(page, 'Payment receipt').click();
+  await getButton(page, 'Share receipt').click();
 
   await expect(shown(page, 'Receipt copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(

@@ -1,19 +1,18 @@
 import { naira, routes } from '@zagaye/contract';
 import { join, openRoom } from '../server/rooms/fixtures';
-import { button } from './chat-steps';
 import { addPhotos, confirmPayment, field, openSegment } from './market-steps';
-import { expect, openTab, shown, test } from './support';
+import { expect, getButton, openTab, shown, test } from './support';
 
 test('acceptance: paid room join', async ({ world, phones }) => {
   const bisi = await world.signUp({ name: 'Bisi Adeyemi' });
   const owner = await phones.open(bisi, { path: '/rooms' });
-  await button(owner, 'New room').click();
+  await getButton(owner, 'New room').click();
   await addPhotos(owner, 'teal');
   await field(owner, 'Room name').fill('Fabric Wholesale');
   await owner.getByRole('radio', { name: 'Trade' }).click();
   await field(owner, 'Joining fee').fill('500');
-  await button(owner, 'Create room').click();
-  await button(owner, 'Members').click();
+  await getButton(owner, 'Create room').click();
+  await getButton(owner, 'Members').click();
 
   const ada = await world.signUp({ name: 'Ada Obi', tier: 1, balanceKobo: naira(2_000) });
   const page = await phones.open(ada);
@@ -22,11 +21,11 @@ test('acceptance: paid room join', async ({ world, phones }) => {
   await expect(card).toContainText('Trade · 1 member');
   await expect(card).toContainText('₦500 to join');
   await card.click();
-  await button(page, 'Join for ₦500').click();
+  await getButton(page, 'Join for ₦500').click();
   await expect(shown(page, '₦7.50')).toBeVisible();
   await confirmPayment(page, ada.pin);
 
-  await button(page, 'Open chat').click();
+  await getButton(page, 'Open chat').click();
   await expect(field(page, 'Message')).toBeVisible();
   await expect(owner.getByRole('button', { name: /Ada Obi.*Joined.*Paid/ })).toBeVisible();
   const [payment] = (await ada.call(routes.listPayments, { purpose: 'room_fee' })).items;
@@ -47,22 +46,22 @@ test('a removed member loses the room at once, and can return when the owner all
   const sade = await world.signUp({ name: 'Sade Lawal', tier: 0 });
   const path = `/rooms/${(await openRoom(tunde)).id}`;
   const member = await phones.open(sade, { path });
-  await button(member, 'Join room').click();
+  await getButton(member, 'Join room').click();
   await expect(field(member, 'Message')).toBeVisible();
 
   const owner = await phones.open(tunde, { path });
-  await button(owner, 'Members').click();
+  await getButton(owner, 'Members').click();
   await owner.getByRole('button', { name: 'Sade Lawal' }).click();
-  await button(owner, 'Remove from room').click();
-  await button(owner, 'Remove').click();
+  await getButton(owner, 'Remove from room').click();
+  await getButton(owner, 'Remove').click();
 
   await expect(field(member, 'Message')).toBeHidden();
-  await button(member, 'Back').click();
+  await getButton(member, 'Back').click();
   await expect(shown(member, 'unless its owner allows you back')).toBeVisible();
 
   await openSegment(owner, 'Removed');
-  await button(owner, 'Allow back Sade Lawal').click();
-  await button(member, 'Join room').click();
+  await getButton(owner, 'Allow back Sade Lawal').click();
+  await getButton(member, 'Join room').click();
   await expect(field(member, 'Message')).toBeVisible();
 });
 
@@ -75,7 +74,7 @@ test('a member who is made an admin sees her role in My rooms', async ({ world, 
   await openSegment(memberPage, 'My rooms');
 
   const ownerPage = await phones.open(owner, { path: `/rooms/${room.id}` });
-  await button(ownerPage, 'Members').click();
+  await getButton(ownerPage, 'Members').click();
   await ownerPage.getByRole('button', { name: 'Dayo Cole' }).click();
   await ownerPage.getByRole('button', { name: 'Make admin' }).click();
 
@@ -91,8 +90,8 @@ test('a member finds her room by search and leaves it', async ({ world, phones }
   const roomCards = page.getByRole('button', { name: /to join/ });
   await expect(roomCards).toHaveText([/Weavers/]);
   await roomCards.click();
-  await button(page, 'Leave room').click();
-  await button(page, 'Leave').click();
+  await getButton(page, 'Leave room').click();
+  await getButton(page, 'Leave').click();
 
-  await expect(button(page, 'Join room')).toBeVisible();
+  await expect(getButton(page, 'Join room')).toBeVisible();
 });

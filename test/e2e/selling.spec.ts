@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 import { naira, routes } from '@zagaye/contract';
 import { DAYS, openStall } from '../server/orders/stall';
-import { button } from './chat-steps';
 import { openSegment } from './market-steps';
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 
 const getOrderRows = (page: Page) => page.getByRole('button', { name: /#\d+ ·/ });
 
@@ -12,7 +11,7 @@ test('the seller finds an order by its number or its buyer', async ({ world, pho
   await stall.paidOrder();
   await stall.order({}, await world.signUp({ name: 'Ṣadé Lawal' }));
   const page = await phones.open(seller, { path: '/market?segment=selling' });
-  await button(page, 'Search orders').click();
+  await getButton(page, 'Search orders').click();
 
   await page.getByRole('searchbox').fill('sade');
   await expect(getOrderRows(page)).toHaveText([/Ṣadé Lawal.*#2/]);
@@ -27,9 +26,9 @@ test('the seller cancels an unpaid order from the Unpaid filter', async ({ world
 
   await openSegment(page, 'Unpaid · 1');
   await getOrderRows(page).click();
-  await button(page, 'Cancel order').click();
+  await getButton(page, 'Cancel order').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel order' }).click();
-  await button(page, 'Back').click();
+  await getButton(page, 'Back').click();
 
   await expect(page.getByRole('tab', { name: 'Cancelled · 1' })).toBeVisible();
   await expect(getOrderRows(page)).toHaveCount(0);
@@ -46,6 +45,6 @@ test('Takings counts a refund on the day it is made', async ({ world, phones }) 
   await expect(figures).toContainText('Net₦0');
   await openSegment(page, 'Day');
   await expect(figures).toContainText('Net−₦9,850');
-  await button(page, 'Previous day').click();
+  await getButton(page, 'Previous day').click();
   await expect(figures).toContainText('Net₦9,850');
 });

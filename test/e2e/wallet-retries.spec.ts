@@ -1,6 +1,6 @@
 import { naira } from '@zagaye/contract';
-import { enterPin, expect, shown, test } from './support';
-import { button, confirmTransfer, payerAndFriend, transfersOf } from './wallet-steps';
+import { enterPin, expect, getButton, shown, test } from './support';
+import { confirmTransfer, payerAndFriend, transfersOf } from './wallet-steps';
 
 /** Pays ₦2,500 over a network that loses every reply, or every request, until it is mended. */
 async function payOverBadNetwork(world, phones, lost) {
@@ -39,7 +39,7 @@ test('a payment whose reply was lost is found after a restart', async ({ world, 
   const { page, expectOnePayment } = await payOverBadNetwork(world, phones, 'reply');
 
   await page.reload();
-  await button(page, 'See receipt').click();
+  await getButton(page, 'See receipt').click();
 
   await expectOnePayment();
 });
@@ -59,7 +59,7 @@ test('a payment that never arrived asks for the PIN after a restart, and keeps i
 
   await page.reload();
   network.mended = true;
-  await button(page, 'Finish paying').click();
+  await getButton(page, 'Finish paying').click();
   await enterPin(page, ada.pin);
 
   await expectOnePayment();

@@ -1,6 +1,5 @@
 import { formatPhone, naira, routes } from '@zagaye/contract';
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { getButton } from './support';
 
 export async function payerAndFriend(world, phones, path = '/wallet') {
   const ada = await world.signUp({ name: 'Ada Obi', balanceKobo: naira(10_000) });
@@ -10,13 +9,13 @@ export async function payerAndFriend(world, phones, path = '/wallet') {
 
 /** From the Wallet tab to Payment Confirm. */
 export async function confirmTransfer(page, receiver, amount) {
-  await button(page, 'Send').click();
+  await getButton(page, 'Send').click();
   await page
     .getByRole('searchbox', { name: 'Name or phone number' })
     .fill(formatPhone(receiver.phone));
-  await button(page, new RegExp(`^${receiver.name}`)).click();
+  await getButton(page, new RegExp(`^${receiver.name}`)).click();
   await page.getByLabel('Amount').fill(amount);
-  await button(page, 'Continue').click();
+  await getButton(page, 'Continue').click();
 }
 
 export const transfersOf = async (user) =>

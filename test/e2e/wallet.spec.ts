@@ -1,12 +1,12 @@
 import { naira } from '@zagaye/contract';
-import { enterPin, expect, goOffline, goOnline, shown, test } from './support';
-import { button, confirmTransfer, payerAndFriend, transfersOf } from './wallet-steps';
+import { enterPin, expect, getButton, goOffline, goOnline, shown, test } from './support';
+import { confirmTransfer, payerAndFriend, transfersOf } from './wallet-steps';
 
 test('acceptance: payment blocked at tier 0', async ({ world, phones }) => {
   const page = await phones.open(await world.signUp({ tier: 0 }), { path: '/wallet' });
   await expect(shown(page, 'Verify to open your account')).toBeVisible();
 
-  await button(page, 'Send').click();
+  await getButton(page, 'Send').click();
 
   await expect(shown(page, /You need an account in your own name/)).toBeVisible();
   await expect(page.getByRole('searchbox', { name: 'Name or phone number' })).toHaveCount(0);
@@ -21,18 +21,18 @@ test('acceptance: transfer between tier 1 users', async ({ world, phones }) => {
   await expect(shown(page, /BOLANLE COLE/)).toBeVisible();
   await enterPin(page, ada.pin);
   await expect(shown(page, 'Payment successful')).toBeVisible();
-  await button(page, 'Done').click();
+  await getButton(page, 'Done').click();
 
   for (const [phone, balance, row, other] of [
     [page, '₦7,500', /−₦2,500/, /Bola/],
     [bolasPage, '₦2,500', /\+₦2,500/, /Ada/],
   ]) {
-    await expect(button(phone, `Balance ${balance}. Hide balance`)).toBeVisible();
-    await button(phone, row).click();
+    await expect(getButton(phone, `Balance ${balance}. Hide balance`)).toBeVisible();
+    await getButton(phone, row).click();
     await expect(shown(phone, /^Fee$/).locator('..')).toHaveText('Fee₦0');
     await phone.goto(new URL('/', phone.url()).href);
-    await button(phone, other).click();
-    await expect(button(phone, /Payment of ₦2,500.*Successful/)).toBeVisible();
+    await getButton(phone, other).click();
+    await expect(getButton(phone, /Payment of ₦2,500.*Successful/)).toBeVisible();
   }
 });
 
@@ -78,7 +78,7 @@ test('a short balance leads to Add money and back to the same payment', async ({
   await expect(shown(page, 'You need ₦2,000 more')).toBeVisible();
   await world.fund(ada, naira(2_050), { feeKobo: naira(50) });
   await expect(shown(page, 'You have enough now')).toBeVisible();
-  await button(page, 'Done').click();
+  await getButton(page, 'Done').click();
   await enterPin(page, ada.pin);
 
   await expect(shown(page, 'Payment successful')).toBeVisible();
@@ -90,12 +90,12 @@ test("a failed payment's card offers to pay it", async ({ world, phones }) => {
   await world.faults('decline');
   await ada.pay({ purpose: 'transfer', recipient: { userId: bola.id }, amountKobo: naira(700) });
 
-  await button(page, /Bola/).click();
-  await button(page, 'Pay ₦700').click();
+  await getButton(page, /Bola/).click();
+  await getButton(page, 'Pay ₦700').click();
   await enterPin(page, ada.pin);
-  await button(page, 'Back to chat').click();
+  await getButton(page, 'Back to chat').click();
 
-  await expect(button(page, /Payment of ₦700.*Successful/)).toBeVisible();
+  await expect(getButton(page, /Payment of ₦700.*Successful/)).toBeVisible();
   expect(await bola.balance()).toBe(naira(700));
 });
 
@@ -106,12 +106,12 @@ test('a withdrawal is pending, then paid, and comes back when the bank reverses 
   const { ada, page } = await payerAndFriend(world, phones);
   await world.faults('pending');
 
-  await button(page, 'Withdraw').click();
-  await button(page, 'Choose a bank').click();
-  await button(page, 'GTBank').click();
+  await getButton(page, 'Withdraw').click();
+  await getButton(page, 'Choose a bank').click();
+  await getButton(page, 'GTBank').click();
   await page.getByLabel('Account number', { exact: true }).fill('012 345 6789');
   await shown(page, 'Withdraw all ₦10,000').click();
-  await button(page, 'Continue').click();
+  await getButton(page, 'Continue').click();
   await expect(shown(page, /BABATUNDE OKORO/)).toBeVisible();
   await enterPin(page, ada.pin);
   await expect(shown(page, /Your money is safe/)).toBeVisible();
@@ -122,8 +122,8 @@ test('a withdrawal is pending, then paid, and comes back when the bank reverses 
   const reference = await shown(page, /^\w{4}(-\w{4}){3}$/).textContent();
   await world.console('POST', '/bank/reverse', { reference });
   await expect(shown(page, 'Payment reversed')).toBeVisible();
-  await button(page, 'Done').click();
-  await expect(button(page, /Balance ₦10,000/)).toBeVisible();
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, /Balance ₦10,000/)).toBeVisible();
 });
 
 test('offline, the wallet opens from the cache with its age, and payments are off', async ({
@@ -131,17 +131,17 @@ test('offline, the wallet opens from the cache with its age, and payments are of
   phones,
 }) => {
   const { page } = await payerAndFriend(world, phones);
-  await expect(button(page, /Balance ₦10,000/)).toBeVisible();
+  await expect(getButton(page, /Balance ₦10,000/)).toBeVisible();
   await page.waitForFunction(() => Object.values(localStorage).join().includes('balanceKobo'));
 
   await goOffline(page);
   await page.reload();
 
   await expect(shown(page, /as of \d/)).toBeVisible();
-  await expect(button(page, /Balance ₦10,000/)).toBeVisible();
-  await expect(button(page, 'Send')).toBeDisabled();
+  await expect(getButton(page, /Balance ₦10,000/)).toBeVisible();
+  await expect(getButton(page, 'Send')).toBeDisabled();
   await goOnline(page);
-  await expect(button(page, 'Send')).toBeEnabled();
+  await expect(getButton(page, 'Send')).toBeEnabled();
 });
 
 test('the whole PIN pad is visible on a 320 × 568 screen', async ({ world, phones }) => {

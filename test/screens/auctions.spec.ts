@@ -1,11 +1,18 @@
 import { naira, routes } from '@zagaye/contract';
 import type { Member } from '../../dev/server/client/member';
-import { button } from '../e2e/chat-steps';
 import { field } from '../e2e/market-steps';
 import { bid, reread, runDownTo, startAuction } from '../server/auctions/fixtures';
 import { join, openRoom } from '../server/rooms/fixtures';
 import { openShop } from '../server/shops/fixtures';
-import { captureFailing, captureOffline, captureScreen, expect, shown, test } from './support';
+import {
+  captureFailing,
+  captureOffline,
+  captureScreen,
+  expect,
+  getButton,
+  shown,
+  test,
+} from './support';
 import { createBoundaryShop } from './support/boundary-shop';
 
 async function findLiveAuction(seller: Member) {
@@ -16,27 +23,27 @@ async function findLiveAuction(seller: Member) {
 test('a live auction, from its card in a room', async ({ cast: { amaka }, phones }) => {
   const { items: rooms } = await amaka.call(routes.listRooms, { scope: 'mine' });
   const page = await phones.open(amaka, { path: `/chats/${rooms[0]!.conversationId}` });
-  await expect(button(page, 'View and bid')).toBeVisible();
+  await expect(getButton(page, 'View and bid')).toBeVisible();
   await captureScreen(page, 'auctions/card');
-  await button(page, 'View and bid').click();
+  await getButton(page, 'View and bid').click();
   await expect(shown(page, '3 bids', { exact: true })).toBeVisible();
   await captureScreen(page, 'auctions/live');
   await captureOffline(page, 'auctions/live-offline');
-  await button(page, 'Place a bid').click();
+  await getButton(page, 'Place a bid').click();
   await captureScreen(page, 'auctions/bid-sheet');
   await field(page, 'Your bid').fill('60,000');
-  await button(page, 'Bid ₦60,000').click();
+  await getButton(page, 'Bid ₦60,000').click();
   await expect(shown(page, 'Verify more')).toBeVisible();
   await captureScreen(page, 'auctions/bid-sheet-over-limit');
 });
 
 test('the Auction Editor', async ({ cast, phones }) => {
   const page = await phones.open(cast.kemi, { path: '/market?segment=myShop' });
-  await button(page, 'Start auction').click();
+  await getButton(page, 'Start auction').click();
   await expect(page.getByRole('checkbox').first()).toBeVisible();
-  await button(page, 'Start auction').click();
+  await getButton(page, 'Start auction').click();
   await captureScreen(page, 'auctions/editor-invalid');
-  await button(page, 'Pick an item').click();
+  await getButton(page, 'Pick an item').click();
   const item = page.getByRole('dialog').getByRole('button', { name: 'Head tie' });
   await expect(item).toBeVisible();
   await captureScreen(page, 'auctions/item-picker');
@@ -79,10 +86,10 @@ test('a win with the longest names and the largest bid', async ({ world, phones 
 
   await runDownTo(world, auction, 0);
   const page = await phones.open(buyer, { path: `/chats/${room.conversationId}` });
-  await expect(button(page, 'Pay now')).toBeVisible();
+  await expect(getButton(page, 'Pay now')).toBeVisible();
   await captureScreen(page, 'auctions/card-won');
-  await button(page, 'View auction').click();
-  await expect(button(page, 'View order')).toBeVisible();
+  await getButton(page, 'View auction').click();
+  await expect(getButton(page, 'View order')).toBeVisible();
   await captureScreen(page, 'auctions/won');
   const { orderId } = await reread(buyer, auction);
   await buyer.pay({ purpose: 'order', recipient: { orderId: orderId! } });

@@ -1,10 +1,11 @@
 import { formatPhone, routes } from '@zagaye/contract';
-import { button, sendText, thread, twoFriends } from '../e2e/chat-steps';
+import { sendText, thread, twoFriends } from '../e2e/chat-steps';
 import {
   captureFailing,
   captureOffline,
   captureScreen,
   expect,
+  getButton,
   goOffline,
   shown,
   test,
@@ -31,7 +32,7 @@ test('no chats', async ({ world, phones }) => {
   const page = await phones.open(await world.signUp({ tier: 0 }));
   await expect(shown(page, 'No chats yet')).toBeVisible();
   await captureScreen(page, 'chats/list-empty');
-  await button(page, 'Start a chat').click();
+  await getButton(page, 'Start a chat').click();
   await captureScreen(page, 'chats/new-chat-empty');
 });
 
@@ -40,7 +41,7 @@ test('chat list fails to load', ({ cast, phones }) =>
 
 test('new chat', async ({ cast, world, phones }) => {
   const page = await phones.open(cast.amaka);
-  await button(page, 'New chat').click();
+  await getButton(page, 'New chat').click();
   await captureScreen(page, 'chats/new-chat');
   await page.getByRole('searchbox').fill(formatPhone(world.newPhone()));
   await expect(shown(page, /on Zagaye yet/)).toBeVisible();
@@ -49,8 +50,8 @@ test('new chat', async ({ cast, world, phones }) => {
 
 test('new group', async ({ cast, phones }) => {
   const page = await phones.open(cast.amaka);
-  await button(page, 'New chat').click();
-  await button(page, 'New group').click();
+  await getButton(page, 'New chat').click();
+  await getButton(page, 'New group').click();
   await page.getByRole('checkbox', { name: 'Kemi Sanni' }).click();
   await captureScreen(page, 'chats/new-group');
 });
@@ -69,34 +70,34 @@ for (const [content, chatName] of [
 
 test('photo viewer', async ({ cast, phones }) => {
   const page = await openChat(phones, cast.amaka, 'Ngozi Okafor');
-  await button(page, 'Open photo').click();
+  await getButton(page, 'Open photo').click();
   await expect(page.getByRole('img', { name: 'The photo at full size' })).toBeVisible();
   await captureScreen(page, 'chats/photo-viewer');
 });
 
 test('attachment menu', async ({ cast, phones }) => {
   const page = await openChat(phones, cast.kemi, 'Musa Garba');
-  await button(page, 'Attach').click();
-  await expect(button(page, 'Make an order')).toBeVisible();
+  await getButton(page, 'Attach').click();
+  await expect(getButton(page, 'Make an order')).toBeVisible();
   await captureScreen(page, 'chats/attachment-menu');
 });
 
 test('message menu', async ({ cast, phones }) => {
   const page = await openChat(phones, cast.amaka, 'Chioma’s Wedding');
   await thread(page).getByText('Try Mama Tobi').click({ delay: LONG_PRESS_MS });
-  await expect(button(page, 'Copy text')).toBeVisible();
+  await expect(getButton(page, 'Copy text')).toBeVisible();
   await captureScreen(page, 'chats/message-menu');
 });
 
 test('group info', async ({ cast, phones }) => {
   const page = await openChat(phones, cast.amaka, 'Chioma’s Wedding');
-  await button(page, 'Group info').click();
-  await expect(button(page, 'Bisi Adeyemi')).toBeVisible();
+  await getButton(page, 'Group info').click();
+  await expect(getButton(page, 'Bisi Adeyemi')).toBeVisible();
   await captureScreen(page, 'chats/group-info');
-  await button(page, 'Bisi Adeyemi').click();
+  await getButton(page, 'Bisi Adeyemi').click();
   await captureScreen(page, 'chats/group-member-menu');
   await page.keyboard.press('Escape');
-  await button(page, 'Add people').click();
+  await getButton(page, 'Add people').click();
   await captureScreen(page, 'chats/group-add-people');
 });
 
@@ -127,9 +128,9 @@ test('conversation fails to load', async ({ world, phones }) => {
 test('blocking', async ({ world, phones }) => {
   const { ada, path } = await twoFriends(world);
   const page = await phones.open(ada, { path });
-  await button(page, 'More options').click();
+  await getButton(page, 'More options').click();
   await captureScreen(page, 'chats/conversation-menu');
-  await button(page, 'Block').click();
+  await getButton(page, 'Block').click();
   await expect(shown(page, 'Block Bola Ade?')).toBeVisible();
   await captureScreen(page, 'chats/block-dialog');
 });
@@ -141,14 +142,14 @@ test('blocked people', async ({ world, phones }) => {
   await expect(shown(page, 'Unblock').first()).toBeVisible();
   await captureScreen(page, 'chats/conversation-blocked');
   await page.goto('/profile');
-  await button(page, 'Blocked people').click();
-  await expect(button(page, 'Unblock Bola Ade')).toBeVisible();
+  await getButton(page, 'Blocked people').click();
+  await expect(getButton(page, 'Unblock Bola Ade')).toBeVisible();
   await captureScreen(page, 'chats/blocked-people');
 });
 
 test('no blocked people', async ({ cast, phones }) => {
   const page = await phones.open(cast.amaka, { path: '/profile' });
-  await button(page, 'Blocked people').click();
+  await getButton(page, 'Blocked people').click();
   await expect(shown(page, 'Nobody is blocked')).toBeVisible();
   await captureScreen(page, 'chats/blocked-people-empty');
 });

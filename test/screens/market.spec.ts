@@ -1,5 +1,4 @@
 import { routes } from '@zagaye/contract';
-import { button } from '../e2e/chat-steps';
 import { field } from '../e2e/market-steps';
 import { openShop, plainPhoto } from '../server/shops/fixtures';
 import {
@@ -8,6 +7,7 @@ import {
   captureScreen,
   expect,
   failCalls,
+  getButton,
   shown,
   test,
 } from './support';
@@ -25,7 +25,7 @@ test('browsing shops', async ({ cast, phones }) => {
   await captureScreen(page, 'market/shop');
   await captureOffline(page, 'market/shop-offline');
   await shown(page, 'Adire, 5 yards').click();
-  await expect(button(page, 'Order this')).toBeVisible();
+  await expect(getButton(page, 'Order this')).toBeVisible();
   await captureScreen(page, 'market/item-sheet');
 });
 
@@ -48,38 +48,38 @@ test('My Shop', async ({ cast, phones }) => {
   await expect(shown(page, 'Live auctions')).toBeVisible();
   await captureScreen(page, 'market/my-shop');
   await captureOffline(page, 'market/my-shop-offline');
-  await button(page, 'Options for Adire, 5 yards').click();
+  await getButton(page, 'Options for Adire, 5 yards').click();
   await captureScreen(page, 'market/item-actions');
-  await button(page, 'Edit').click();
+  await getButton(page, 'Edit').click();
   await expect(field(page, 'Title')).toBeVisible();
   await captureScreen(page, 'market/item-editor');
 });
 
 test('opening a shop and adding its first item', async ({ cast, phones }) => {
   const page = await phones.open(cast.sade, { path: MY_SHOP_PATH });
-  await expect(button(page, 'Open a shop')).toBeVisible();
+  await expect(getButton(page, 'Open a shop')).toBeVisible();
   await captureScreen(page, 'market/my-shop-none');
-  await button(page, 'Open a shop').click();
+  await getButton(page, 'Open a shop').click();
   await field(page, 'Shop name').fill('Sade Small Chops');
   await captureScreen(page, 'market/shop-editor');
-  await button(page, 'Open my shop').click();
-  await expect(button(page, 'Add your first item')).toBeVisible();
+  await getButton(page, 'Open my shop').click();
+  await expect(getButton(page, 'Add your first item')).toBeVisible();
   await captureScreen(page, 'market/my-shop-empty');
 
-  await button(page, 'Add your first item').click();
+  await getButton(page, 'Add your first item').click();
   await field(page, 'Price').fill('2,5');
   await field(page, 'Stock').fill('10000');
-  await button(page, 'Add to my shop').click();
+  await getButton(page, 'Add to my shop').click();
   await captureScreen(page, 'market/item-editor-invalid');
 
   await failCalls(page);
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
-  await button(page, 'Choose from gallery').click();
+  await getButton(page, 'Add photo').click();
+  await getButton(page, 'Choose from gallery').click();
   await (
     await chooser
   ).setFiles({ name: 'item.jpg', mimeType: 'image/jpeg', buffer: await plainPhoto() });
-  await expect(button(page, 'Retry upload')).toBeVisible();
+  await expect(getButton(page, 'Retry upload')).toBeVisible();
   await captureScreen(page, 'market/item-editor-upload-failing');
 });
 
@@ -96,7 +96,7 @@ test('the longest names and the largest amounts', async ({ world, phones }) => {
   await expect(shown(buyerPage, LONGEST_SHOP_NAME)).toBeVisible();
   await captureScreen(buyerPage, 'market/shops-boundary');
   await shown(buyerPage, LONGEST_SHOP_NAME).click();
-  await expect(button(buyerPage, 'Message the seller')).toBeVisible();
+  await expect(getButton(buyerPage, 'Message the seller')).toBeVisible();
   await captureScreen(buyerPage, 'market/shop-boundary');
   await shown(buyerPage, LONGEST_TITLE).click();
   await captureScreen(buyerPage, 'market/item-sheet-boundary');

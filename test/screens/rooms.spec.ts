@@ -1,6 +1,5 @@
 import { naira, ROOM_FEE, routes } from '@zagaye/contract';
 import type { Member } from '../../dev/server/client/member';
-import { button } from '../e2e/chat-steps';
 import { field, openSegment } from '../e2e/market-steps';
 import { openRoom, remove } from '../server/rooms/fixtures';
 import {
@@ -9,6 +8,7 @@ import {
   captureScreen,
   expect,
   failCalls,
+  getButton,
   shown,
   test,
 } from './support';
@@ -23,7 +23,7 @@ test('discovering a paid room', async ({ cast, phones }) => {
   await captureScreen(page, 'rooms/discover');
   await captureOffline(page, 'rooms/discover-offline');
   await shown(page, 'Lagos Fabric Wholesale').click();
-  await expect(button(page, 'Join for ₦500')).toBeVisible();
+  await expect(getButton(page, 'Join for ₦500')).toBeVisible();
   await captureScreen(page, 'rooms/room-visitor');
   await captureOffline(page, 'rooms/room-offline');
 });
@@ -33,28 +33,28 @@ test('an unverified user with no rooms', async ({ cast, phones }) => {
   await openSegment(page, 'My rooms');
   await expect(shown(page, 'You are not in a room yet')).toBeVisible();
   await captureScreen(page, 'rooms/my-rooms-empty');
-  await button(page, 'New room').click();
-  await button(page, 'Create room').click();
+  await getButton(page, 'New room').click();
+  await getButton(page, 'Create room').click();
   await captureScreen(page, 'rooms/editor-invalid');
 });
 
 test("the owner's screens", async ({ cast: { bisi }, phones }) => {
   const room = await findRoom(bisi, 'Fabric');
   const page = await phones.open(bisi, { path: `/rooms/${room.id}` });
-  await expect(button(page, 'Edit room')).toBeVisible();
+  await expect(getButton(page, 'Edit room')).toBeVisible();
   await captureScreen(page, 'rooms/room-owner');
-  await button(page, 'Edit room').click();
+  await getButton(page, 'Edit room').click();
   await expect(field(page, 'Room name')).toBeVisible();
   await captureScreen(page, 'rooms/editor');
-  await button(page, 'Back').click();
+  await getButton(page, 'Back').click();
 
-  await button(page, 'Members').click();
+  await getButton(page, 'Members').click();
   await expect(shown(page, 'Hauwa Bello')).toBeVisible();
   await captureScreen(page, 'rooms/members');
   await captureOffline(page, 'rooms/members-offline');
   await shown(page, 'Hauwa Bello').click();
   await captureScreen(page, 'rooms/member-actions');
-  await button(page, 'Close').click();
+  await getButton(page, 'Close').click();
   await openSegment(page, 'Removed');
   await expect(shown(page, 'Nobody is removed')).toBeVisible();
   await captureScreen(page, 'rooms/removed-empty');
@@ -69,7 +69,7 @@ test('a joining fee in flight, then leaving', async ({ world, phones }) => {
   await expect(shown(page, /your money is safe/)).toBeVisible();
   await captureScreen(page, 'rooms/room-processing');
   await world.advance(120);
-  await button(page, 'Leave room').click();
+  await getButton(page, 'Leave room').click();
   await captureScreen(page, 'rooms/leave-dialog');
 });
 
@@ -79,10 +79,10 @@ test('screens that fail to load', async ({ cast: { amaka }, phones }) => {
   await captureFailing(phones, amaka, path, 'rooms/room-failing');
 
   const page = await phones.open(amaka, { path });
-  await expect(button(page, 'Members')).toBeVisible();
+  await expect(getButton(page, 'Members')).toBeVisible();
   await failCalls(page);
-  await button(page, 'Members').click();
-  await expect(button(page, 'Try again')).toBeVisible();
+  await getButton(page, 'Members').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'rooms/members-failing');
 });
 
@@ -103,7 +103,7 @@ test('the longest names and the largest fee', async ({ world, phones }) => {
   await captureScreen(memberPage, 'rooms/room-removed');
 
   const ownerPage = await phones.open(owner, { path: `/rooms/${room.id}` });
-  await button(ownerPage, 'Members').click();
+  await getButton(ownerPage, 'Members').click();
   await openSegment(ownerPage, 'Removed');
   await expect(shown(ownerPage, 'Allow back')).toBeVisible();
   await captureScreen(ownerPage, 'rooms/removed');

@@ -1,11 +1,12 @@
 import { naira, routes } from '@zagaye/contract';
-import { button, confirmTransfer } from '../e2e/wallet-steps';
+import { confirmTransfer } from '../e2e/wallet-steps';
 import {
   captureFailing,
   captureOffline,
   captureScreen,
   enterPin,
   expect,
+  getButton,
   shown,
   test,
 } from './support';
@@ -33,7 +34,7 @@ test('wallet before verification', async ({ cast, phones }) => {
   const page = await phones.open(cast.sade, { path: '/wallet' });
   await expect(shown(page, 'Verify to open your account')).toBeVisible();
   await captureScreen(page, 'wallet/home-unverified');
-  await button(page, 'Send').click();
+  await getButton(page, 'Send').click();
   await captureScreen(page, 'wallet/send-unverified');
 });
 
@@ -49,17 +50,17 @@ test('wallet fails to load', ({ cast, phones }) =>
 
 test('add money', async ({ cast, phones }) => {
   const page = await phones.open(cast.amaka, { path: '/wallet' });
-  await button(page, 'Add money').click();
+  await getButton(page, 'Add money').click();
   await captureScreen(page, 'wallet/add-money');
 });
 
 test('send', async ({ cast, phones }) => {
   const page = await phones.open(cast.amaka, { path: '/wallet' });
-  await button(page, 'Send').click();
-  await expect(button(page, /^Hauwa Bello/)).toBeVisible();
+  await getButton(page, 'Send').click();
+  await expect(getButton(page, /^Hauwa Bello/)).toBeVisible();
   await captureScreen(page, 'wallet/send-recipient');
-  await button(page, /^Hauwa Bello/).click();
-  await button(page, 'Continue').click();
+  await getButton(page, /^Hauwa Bello/).click();
+  await getButton(page, 'Continue').click();
   await captureScreen(page, 'wallet/send-invalid');
   await page.getByLabel('Amount').fill('2,500');
   await captureOffline(page, 'wallet/send-offline');
@@ -67,16 +68,16 @@ test('send', async ({ cast, phones }) => {
 
 test('withdraw', async ({ cast, phones }) => {
   const page = await phones.open(cast.kemi, { path: '/wallet' });
-  await button(page, 'Withdraw').click();
+  await getButton(page, 'Withdraw').click();
   await captureScreen(page, 'wallet/withdraw');
-  await button(page, 'Choose a bank').click();
-  await expect(button(page, 'GTBank')).toBeAttached();
+  await getButton(page, 'Choose a bank').click();
+  await expect(getButton(page, 'GTBank')).toBeAttached();
   await captureScreen(page, 'wallet/withdraw-banks');
 });
 
 test('transactions', async ({ cast, phones }) => {
   const page = await phones.open(cast.kemi, { path: '/transactions' });
-  await expect(button(page, /\+₦/).first()).toBeVisible();
+  await expect(getButton(page, /\+₦/).first()).toBeVisible();
   await captureScreen(page, 'wallet/transactions');
   await captureOffline(page, 'wallet/transactions-offline');
 });
@@ -94,7 +95,7 @@ test("a seller's receipt", async ({ cast, phones }) => {
   const { items } = await cast.kemi.call(routes.listPayments, { purpose: 'order' });
   const path = `/payments/${items.find(({ toUserId }) => toUserId === cast.kemi.id).id}`;
   const page = await phones.open(cast.kemi, { path });
-  await expect(button(page, 'Share receipt')).toBeVisible();
+  await expect(getButton(page, 'Share receipt')).toBeVisible();
   await captureScreen(page, 'wallet/receipt-sale');
   await captureFailing(phones, cast.kemi, path, 'wallet/receipt-failing');
 });

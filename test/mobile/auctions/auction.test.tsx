@@ -2,9 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { type Auction, naira, routes } from '@zagaye/contract';
 import { AuctionCard } from '@/components/auctions';
-import { createPhone, onePage, pass, renderPart, renderScreen } from '../../support/app';
+import {
+  createPhone,
+  onePage,
+  pass,
+  pressButton,
+  renderPart,
+  renderScreen,
+} from '../../support/app';
 import { anAuction } from '../market/samples';
-import { press } from '../market/steps';
 
 const inSeconds = (seconds: number) => new Date(Date.now() + seconds * 1000).toISOString();
 
@@ -90,10 +96,10 @@ test("a rival's bid never raises the one that she is about to place", async () =
     field: 'amountKobo',
   });
   await renderScreen(phone, 'Auction', { auctionId: auction.id });
-  await press('Place a bid');
+  await pressButton('Place a bid');
 
   await phone.receive('auction:bid', withBid(auction, 40_000));
-  await press(/^Bid ₦/);
+  await pressButton(/^Bid ₦/);
 
   expect(phone.api.callsTo(routes.placeBid)).toEqual([
     { id: auction.id, amountKobo: naira(5_000) },
@@ -107,7 +113,7 @@ test('the seller of an unsold auction can start another', async () => {
   phone.api.reply(routes.getAuction, auction);
   const { navigation } = await renderScreen(phone, 'Auction', { auctionId: auction.id });
 
-  await press('Start another auction');
+  await pressButton('Start another auction');
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'AuctionEditor',

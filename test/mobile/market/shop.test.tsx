@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { naira, routes } from '@zagaye/contract';
-import { aUser, createPhone, onePage, renderScreen } from '../../support/app';
+import {
+  aUser,
+  createPhone,
+  onePage,
+  pressButton,
+  renderScreen,
+  typeText,
+} from '../../support/app';
 import { anItem, shop } from './samples';
-import { fill, press } from './steps';
 
 describe('the Item Editor', () => {
   test('sends only what was changed', async () => {
@@ -10,8 +16,8 @@ describe('the Item Editor', () => {
     const item = anItem({ priceKobo: 102_410 });
     await renderScreen(phone, 'ItemEditor', { item });
 
-    await fill('Title', 'Adire, 6 yards');
-    await press('Save');
+    await typeText('Title', 'Adire, 6 yards');
+    await pressButton('Save');
 
     expect(phone.api.callsTo(routes.updateItem)).toEqual([
       { id: item.id, title: 'Adire, 6 yards' },
@@ -21,18 +27,18 @@ describe('the Item Editor', () => {
   test('warns of a price that no tier can pay at once, and still saves it', async () => {
     const phone = createPhone();
     await renderScreen(phone, 'ItemEditor', {});
-    await fill('Title', 'Generator');
-    await fill('Stock', ' 1,200 ');
+    await typeText('Title', 'Generator');
+    await typeText('Stock', ' 1,200 ');
 
-    await fill('Price', '1,000,000');
+    await typeText('Price', '1,000,000');
     expect(
       screen.getByText('You receive ₦998,000 after the ₦2,000 service fee.'),
     ).toBeOnTheScreen();
     expect(screen.queryByText(/No buyer can pay/)).toBeNull();
 
-    await fill('Price', '1,000,001');
+    await typeText('Price', '1,000,001');
     expect(screen.getByText(/No buyer can pay more than ₦1,000,000 at once/)).toBeOnTheScreen();
-    await press('Add to my shop');
+    await pressButton('Add to my shop');
     expect(phone.api.callsTo(routes.createItem)).toMatchObject([
       { priceKobo: naira(1_000_001), stock: 1_200 },
     ]);
@@ -44,8 +50,8 @@ describe('the Item Editor', () => {
       const phone = createPhone();
       await renderScreen(phone, 'ItemEditor', { item: anItem() });
 
-      await fill('Stock', typed);
-      await press('Save');
+      await typeText('Stock', typed);
+      await pressButton('Save');
 
       expect(screen.getByText('Stock is a whole number from 0 to 9,999')).toBeOnTheScreen();
       expect(phone.api.callsTo(routes.updateItem)).toEqual([]);
@@ -63,7 +69,7 @@ test('My Shop asks an unverified seller to verify once she has an item', async (
   });
 
   await screen.findByRole('button', { name: 'Verify to get paid' });
-  await press('Verify to get paid');
+  await pressButton('Verify to get paid');
 
   expect(navigation.getCurrentRoute()?.name).toBe('Verification');
 });
@@ -75,7 +81,7 @@ test('a sold-out item can be looked at but not ordered', async () => {
   await renderScreen(phone, 'Shop', { shopId: shop.id });
   expect(await screen.findByText('132 orders completed')).toBeOnTheScreen();
 
-  await press(/Sold out/);
+  await pressButton(/Sold out/);
 
   expect(screen.getByText('Hand dyed')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Order this' })).toBeNull();
@@ -89,7 +95,7 @@ test('a long shop description is collapsed until Read more is pressed', async ()
   await renderScreen(phone, 'Shop', { shopId: shop.id });
   expect(await screen.findByText(description)).toHaveProp('numberOfLines', 3);
 
-  await press('Read more');
+  await pressButton('Read more');
 
   expect(screen.getByText(description).props.numberOfLines).toBeUndefined();
 });

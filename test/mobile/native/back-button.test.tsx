@@ -1,11 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { routes } from '@zagaye/contract';
 import { Platform } from 'react-native';
-import { createPhone, pressAndroidBackButton, renderApp } from '../../support/app';
-import { enterPin, press, type } from '../profile/steps';
+import {
+  createPhone,
+  enterPin,
+  pressAndroidBackButton,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../support/app';
 
 // Android's system button must behave like the header's, which is the only one on iOS.
-const pressBack = () => (Platform.OS === 'android' ? pressAndroidBackButton() : press('Back'));
+const pressBack = () =>
+  Platform.OS === 'android' ? pressAndroidBackButton() : pressButton('Back');
 
 test('the back button returns from a linked screen to Chats', async () => {
   await renderApp(createPhone(), 'profile');
@@ -17,9 +24,9 @@ test('the back button returns to the previous step of a multi-step screen', asyn
   const phone = createPhone();
   phone.api.reply(routes.requestEmailCode);
   await renderApp(phone, 'profile');
-  await press(/^E-mail/);
-  await type('E-mail address', 'ada@example.com');
-  await press('Continue');
+  await pressButton(/^E-mail/);
+  await typeText('E-mail address', 'ada@example.com');
+  await pressButton('Continue');
   await enterPin('9731');
   expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
 
@@ -30,8 +37,8 @@ test('the back button returns to the previous step of a multi-step screen', asyn
 
 test('the back button asks before it discards typed text', async () => {
   await renderApp(createPhone(), 'rooms');
-  await press(/^(New|Create a) room/);
-  await type('Room name', 'Lace Sellers');
+  await pressButton(/^(New|Create a) room/);
+  await typeText('Room name', 'Lace Sellers');
 
   await pressBack();
 

@@ -2,10 +2,19 @@ import { cleanupAsync, render, screen } from '@testing-library/react-native';
 import { routes } from '@zagaye/contract';
 import { Share } from 'react-native';
 import { createApp } from '@/createApp';
-import { aUser, createPhone, onePage, openUrl, pass, renderApp } from '../../support/app';
+import {
+  aUser,
+  createPhone,
+  enterPin,
+  onePage,
+  openUrl,
+  pass,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../support/app';
 import { aCircle, NOW } from '../circles/samples';
 import { aRoom, shop } from '../market/samples';
-import { enterPin, press, type } from '../profile/steps';
 
 const user = aUser();
 const room = aRoom();
@@ -28,9 +37,9 @@ async function signIn(phone) {
   phone.api.reply(routes.requestCode);
   phone.api.reply(routes.verifyCode, { token: 'session-token', needsPin: true });
   phone.api.reply(routes.unlock, user);
-  await type('Phone number', user.phone);
-  await press('Send code');
-  await type('6-digit code', '123456');
+  await typeText('Phone number', user.phone);
+  await pressButton('Send code');
+  await typeText('6-digit code', '123456');
   await enterPin('9731');
 }
 
@@ -79,7 +88,7 @@ describe.each([
     phone.api.reply(routes.getCircle, circle);
     await renderApp(phone, path);
 
-    await press(shareLabel);
+    await pressButton(shareLabel);
 
     expect(share).toHaveBeenLastCalledWith({ message: expect.stringContaining(`\n${url}`) });
   });
@@ -105,11 +114,11 @@ test.each(['at launch', 'while running'])(
 
 test('an open sheet is hidden while a linked screen covers its own', async () => {
   await renderApp(createPhoneWithTargets(user), `shops/${shop.id}`);
-  await press('Report shop');
+  await pressButton('Report shop');
 
   await openUrl(`zagaye://rooms/${room.id}`);
   expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
 
-  await press('Back');
+  await pressButton('Back');
   expect(screen.getByLabelText('Close')).toBeOnTheScreen();
 });

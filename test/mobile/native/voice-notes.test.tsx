@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { pass, renderApp, setAppState } from '../../support/app';
+import { pass, pressButton, renderApp, setAppState } from '../../support/app';
 import {
   getRecordingPermissionsAsync,
   player,
@@ -8,7 +8,6 @@ import {
   requestRecordingPermissionsAsync,
 } from '../chats/audio-mock';
 import { aChat, endingWith, phoneWith } from '../chats/samples';
-import { press } from '../profile/steps';
 
 jest.mock('expo-audio', () => jest.requireActual('../chats/audio-mock'));
 
@@ -20,7 +19,7 @@ async function openChat(chat = aChat()) {
 
 async function recordForThreeSeconds() {
   await openChat();
-  await press('Record a voice note');
+  await pressButton('Record a voice note');
   await pass(3_000);
   recorder.stop.mockClear();
 }
@@ -67,7 +66,7 @@ test('playback that cannot activate the audio session shows an error and keeps t
     throw new Error('Session activation failed');
   });
 
-  await press('Play voice note');
+  await pressButton('Play voice note');
 
   expect(screen.getByText(/Another app or a call is using the speaker/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Play voice note')).toBeOnTheScreen();

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { routes } from '@zagaye/contract';
-import { aUser, createPhone, pass, renderApp } from '../../support/app';
-import { enterPin, press, type } from '../profile/steps';
+import {
+  aUser,
+  createPhone,
+  enterPin,
+  pass,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../support/app';
 
 const NUMBER = '+2348031234567';
 
@@ -9,8 +16,8 @@ async function reachCodeStep() {
   const phone = createPhone(null);
   phone.api.reply(routes.requestCode);
   await renderApp(phone);
-  await type('Phone number', '+234 (0) 803 123 4567');
-  await press('Send code');
+  await typeText('Phone number', '+234 (0) 803 123 4567');
+  await pressButton('Send code');
   return phone;
 }
 
@@ -18,13 +25,13 @@ test('a slow request shows a spinner, then offers to try again with the number k
   const phone = createPhone(null);
   phone.api.timeOut(routes.requestCode);
   await renderApp(phone);
-  await type('Phone number', '0803 123 4567');
-  await press('Send code');
+  await typeText('Phone number', '0803 123 4567');
+  await pressButton('Send code');
   expect(screen.getByRole('button', { name: 'Send code' })).toBeBusy();
 
   await pass(15_000);
   phone.api.reply(routes.requestCode);
-  await press('Try again');
+  await pressButton('Try again');
   expect(screen.getByText('Enter your code')).toBeOnTheScreen();
   expect(phone.api.callsTo(routes.requestCode)).toEqual([{ phone: NUMBER }, { phone: NUMBER }]);
 });
@@ -36,7 +43,7 @@ test('a wrong code is shown inline, and a new one can be asked for after 30 seco
     message: 'That code has expired.',
     field: 'code',
   });
-  await type('6-digit code', '123 456');
+  await typeText('6-digit code', '123 456');
   expect(screen.getByText('That code has expired.')).toBeOnTheScreen();
   expect(phone.api.callsTo(routes.verifyCode)).toEqual([
     { phone: NUMBER, code: '123456', clientId: expect.any(String) },
@@ -44,7 +51,7 @@ test('a wrong code is shown inline, and a new one can be asked for after 30 seco
   expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
   await pass(30_000);
-  await press('Send a new code');
+  await pressButton('Send a new code');
   expect(phone.api.callsTo(routes.requestCode)).toHaveLength(2);
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
   expect(screen.queryByText(/has expired|has 6 digits/)).toBeNull();
@@ -69,7 +76,7 @@ test('a sign-in still owes its PIN after a restart, and no secret is stored', as
   const phone = await reachCodeStep();
   phone.api.reply(routes.verifyCode, { token: 'secret-token', needsPin: true });
   phone.api.reply(routes.unlock, aUser({ id: '11111111-1111-4111-8111-111111111111' }));
-  await type('6-digit code', '908172');
+  await typeText('6-digit code', '908172');
   await phone.storedValues();
 
   await renderApp(phone);

@@ -1,14 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { routes } from '@zagaye/contract';
-import { createPhone, pass, renderApp, renderScreen } from '../../support/app';
-import { enterPin, press, type } from './steps';
+import {
+  createPhone,
+  enterPin,
+  pass,
+  pressButton,
+  renderApp,
+  renderScreen,
+  typeText,
+} from '../../support/app';
 
 test('reasons that arise while the PIN is typed are all listed, and nothing is deleted', async () => {
   const phone = createPhone();
   const reasons = ['Your wallet still has ₦100.', 'You have an open order.'];
   phone.api.reply(routes.getDeletionBlockers, { reasons: [] });
   await renderScreen(phone, 'DeleteAccount');
-  await press('Delete my account');
+  await pressButton('Delete my account');
 
   phone.api.reply(routes.getDeletionBlockers, { reasons });
   phone.api.refuse(routes.deleteMe, { code: 'deletion_blocked', message: 'Not yet.', reasons });
@@ -35,11 +42,11 @@ test('an unverified user replaces a forgotten PIN with a code alone', async () =
   phone.api.reply(routes.requestPinReset, { sentBy: 'sms', needsIdentity: false });
   phone.api.reply(routes.resetPin, { ...phone.user, paymentsPausedUntil });
   await renderApp(phone, 'profile');
-  await press(/Change PIN/);
-  await press('Forgot PIN?');
+  await pressButton(/Change PIN/);
+  await pressButton('Forgot PIN?');
   await enterPin('9731');
   await enterPin('9731');
-  await type('6-digit code', '123456');
+  await typeText('6-digit code', '123456');
 
   expect(phone.api.callsTo(routes.resetPin)).toEqual([{ code: '123456', pin: '9731' }]);
   expect(await screen.findByText('Payments are paused')).toBeOnTheScreen();

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS, routes } from '@zagaye/contract';
 import { PinSheet, ReportSheet } from '@/components/profile';
-import { createPhone, pass, renderPart } from '../../support/app';
-import { enterPin, press, type } from './steps';
+import { createPhone, enterPin, pass, pressButton, renderPart, typeText } from '../../support/app';
 
 test('the PIN sheet shows the tries left, then the lock until it ends', async () => {
   const until = new Date(Date.now() + 30 * MINUTE_MS).toISOString();
@@ -35,17 +34,17 @@ test('a report needs a reason, and keeps its details when it fails to send', asy
   const onClose = jest.fn();
   phone.api.reply(routes.report);
   await renderPart(phone, <ReportSheet subject={subject} onClose={onClose} />);
-  await press('Send report');
+  await pressButton('Send report');
   expect(screen.getByText('Choose what is wrong')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('radio', { name: 'Scam or fraud' }));
-  await type('Details (optional)', 'Never delivered');
+  await typeText('Details (optional)', 'Never delivered');
   await phone.setOnline(false);
-  await press('Send report');
+  await pressButton('Send report');
   expect(onClose).not.toHaveBeenCalled();
 
   await phone.setOnline(true);
-  await press('Try again');
+  await pressButton('Try again');
   expect(phone.api.callsTo(routes.report)).toEqual([
     { subject, reason: 'scam', details: 'Never delivered' },
   ]);
@@ -57,8 +56,8 @@ describe('closing a report', () => {
     const onClose = jest.fn();
     const subject = { kind: 'shop', id: randomUUID() } as const;
     await renderPart(createPhone(), <ReportSheet subject={subject} onClose={onClose} />);
-    await type('Details (optional)', details);
-    await press('Close');
+    await typeText('Details (optional)', details);
+    await pressButton('Close');
     return onClose;
   }
 
@@ -68,14 +67,14 @@ describe('closing a report', () => {
 
   test('keeps typed details after "Keep editing"', async () => {
     const onClose = await closeReport('Never delivered');
-    await press('Keep editing');
+    await pressButton('Keep editing');
     expect(onClose).not.toHaveBeenCalled();
     expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('Never delivered');
   });
 
   test('closes after "Discard"', async () => {
     const onClose = await closeReport('Never delivered');
-    await press('Discard');
+    await pressButton('Discard');
     expect(onClose).toHaveBeenCalled();
   });
 });

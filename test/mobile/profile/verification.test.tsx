@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { routes, type Verification } from '@zagaye/contract';
-import { aNotice, aUser, createPhone, renderScreen } from '../../support/app';
-import { press, type } from './steps';
+import {
+  aNotice,
+  aUser,
+  createPhone,
+  pressButton,
+  renderScreen,
+  typeText,
+} from '../../support/app';
 
 const NONE: Verification = {
   status: 'none',
@@ -31,9 +37,9 @@ const pickBirthday = () =>
 
 test('each slip is named beside its field, and nothing is sent', async () => {
   const phone = await openAt(NONE);
-  await type('BVN', '0012345678');
-  await type('NIN (optional)', '98');
-  await press('Verify');
+  await typeText('BVN', '0012345678');
+  await typeText('NIN (optional)', '98');
+  await pressButton('Verify');
   for (const message of ['A BVN has 11 digits', 'A NIN has 11 digits', 'Enter a real date']) {
     expect(screen.getByText(message)).toBeOnTheScreen();
   }
@@ -45,8 +51,8 @@ test('a pasted BVN is sent clean, shows its result, and is not kept on the devic
   phone.api.reply(routes.verifyIdentity, { status: 'verified', tier: 1 });
   phone.api.reply(routes.getVerification, TIER_1);
   pickBirthday();
-  await type('BVN', '\u202a0012 345 6789\u202c');
-  await press('Verify');
+  await typeText('BVN', '\u202a0012 345 6789\u202c');
+  await pressButton('Verify');
 
   expect(phone.api.callsTo(routes.verifyIdentity)).toEqual([
     { bvn: '00123456789', dateOfBirth: '1990-04-12' },
@@ -62,9 +68,9 @@ test('when only the NIN is refused, the form shows tier 1 and keeps the NIN to m
   phone.api.refuse(routes.verifyIdentity, { code: 'identity_mismatch', message, field: 'nin' });
   phone.api.reply(routes.getVerification, { ...TIER_1, status: 'failed', problem: message });
   pickBirthday();
-  await type('BVN', '00123456789');
-  await type('NIN (optional)', '09876543210');
-  await press('Verify');
+  await typeText('BVN', '00123456789');
+  await typeText('NIN (optional)', '09876543210');
+  await pressButton('Verify');
 
   expect(await screen.findByText('Ends in 6789')).toBeOnTheScreen();
   expect(screen.getByText(message)).toBeOnTheScreen();

@@ -1,9 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { naira, type Room, routes } from '@zagaye/contract';
 import { RoomForm } from '@/screens/rooms/room-form';
-import { aNotice, aUser, createPhone, renderScreen } from '../../support/app';
+import {
+  aNotice,
+  aUser,
+  createPhone,
+  pressButton,
+  renderScreen,
+  typeText,
+} from '../../support/app';
 import { aRoom } from '../market/samples';
-import { fill, press } from '../market/steps';
 
 async function openPaidRoom(details: Partial<Room> = {}, phone = createPhone()) {
   const room = aRoom({ feeKobo: naira(500), ...details });
@@ -29,16 +35,16 @@ test('the Room Editor names what is wrong, and creates the room once it is mende
   const room = aRoom({ myStanding: 'owner' });
   phone.api.reply(routes.createRoom, room);
   const { navigation } = await renderScreen(phone, 'RoomEditor', {});
-  await fill('Room name', 'Balogun Traders');
-  await fill('Joining fee', '50');
-  await press('Create room');
+  await typeText('Room name', 'Balogun Traders');
+  await typeText('Joining fee', '50');
+  await pressButton('Create room');
 
   expect(screen.getByText('Choose a category')).toBeOnTheScreen();
   expect(screen.getByText('The fee is ₦0, or between ₦100 and ₦100,000')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('radio', { name: 'Trade' }));
-  await fill('Joining fee', '500');
-  await press('Create room');
+  await typeText('Joining fee', '500');
+  await pressButton('Create room');
 
   expect(phone.api.callsTo(routes.createRoom)).toMatchObject([
     { name: 'Balogun Traders', category: 'trade', feeKobo: naira(500) },
@@ -67,11 +73,11 @@ test('a fee in flight is not offered again', async () => {
 test('leaving a paid room first says that it costs the fee', async () => {
   const { phone, room } = await openPaidRoom({ myStanding: 'member' });
 
-  await press('Leave room');
+  await pressButton('Leave room');
   expect(screen.getByText('No fee is refunded, and joining again costs ₦500.')).toBeOnTheScreen();
   expect(phone.api.callsTo(routes.removeRoomMember)).toEqual([]);
 
-  await press('Leave');
+  await pressButton('Leave');
   expect(phone.api.callsTo(routes.removeRoomMember)).toEqual([
     { id: room.id, userId: phone.user.id },
   ]);

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { naira, routes } from '@zagaye/contract';
-import { createPhone, pass, renderScreen } from '../../support/app';
-import { enterPin, press } from '../profile/steps';
+import { createPhone, enterPin, pass, pressButton, renderScreen } from '../../support/app';
 import { buildQuote, buildTransfer, TRANSFER_REQUEST } from './fixtures';
 
 const PIN = '7391';
@@ -53,7 +52,7 @@ test('"Try again" after a failed payment uses a new idempotency key', async () =
   phone.api.reply(routes.pay, buildTransfer(phone.user.id, { state: 'failed' }));
 
   await enterPin(PIN);
-  await press('Try again');
+  await pressButton('Try again');
   await enterPin(PIN);
 
   expect(new Set(listIdempotencyKeys(phone)).size).toBe(2);
@@ -101,7 +100,7 @@ test('insufficient funds opens Add money with the shortfall', async () => {
     }),
   );
 
-  await press('Add money');
+  await pressButton('Add money');
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'AddMoney',

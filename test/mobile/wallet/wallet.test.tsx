@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { naira, routes } from '@zagaye/contract';
-import { createPhone, renderApp, renderScreen } from '../../support/app';
-import { press } from '../profile/steps';
+import { createPhone, pressButton, renderApp, renderScreen } from '../../support/app';
 import { buildWallet } from './fixtures';
 
 function createPhoneWithWallet(walletOverrides = {}) {
@@ -13,7 +12,7 @@ function createPhoneWithWallet(walletOverrides = {}) {
 test('a hidden balance stays hidden after a restart', async () => {
   const phone = createPhoneWithWallet();
   await renderApp(phone, 'wallet');
-  await press(/Hide balance/);
+  await pressButton(/Hide balance/);
 
   await renderApp(phone, 'wallet');
 

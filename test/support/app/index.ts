@@ -1,3 +1,4 @@
+export { enterPin, pressButton, typeText } from './interactions';
 export { createPhone, pass } from './phone';
 export { renderApp, renderPart, renderScreen } from './render';
 export { aNotice, aUser, onePage } from './samples';

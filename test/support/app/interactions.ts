@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pass } from '../../support/app';
+import { pass } from './phone';
 
-export async function press(name: string | RegExp) {
+export async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
   await pass();
 }
 
-export async function type(label: string, text: string) {
+export async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await pass();
 }
