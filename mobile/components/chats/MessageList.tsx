@@ -6,6 +6,7 @@ import { PhotoViewer } from '@/components/media';
 import { VoicePlayer } from '@/components/media/VoicePlayer';
 import { Banner, EmptyState, Spinner } from '@/components/ui';
 import { useMe, useNow, useOnline } from '@/hooks';
+import { useBottomAnchor } from '@/hooks/chats/useBottomAnchor';
 import { useMarkRead } from '@/hooks/chats/useMarkRead';
 import { useThread } from '@/hooks/chats/useThread';
 import { selectUnsent } from '@/store/chats/outbox';
@@ -33,6 +34,7 @@ export function MessageList({ chat }: { chat: Conversation }) {
   const [photoUrl, setPhotoUrl] = useState<string | null>(null);
   const [held, setHeld] = useState<Message | null>(null);
   const list = useRef<FlashListRef<ThreadItem>>(null);
+  const bottomAnchor = useBottomAnchor(() => list.current?.scrollToEnd({ animated: false }));
 
   useMarkRead(chat, isCaughtUp && (!lacksFirstPage || messages.length >= chat.unreadCount));
 
@@ -92,6 +94,7 @@ export function MessageList({ chat }: { chat: Conversation }) {
         // With its first page the list starts again from the foot.
         key={String(lacksFirstPage)}
         ref={list}
+        {...bottomAnchor}
         role="log"
         aria-label="Messages"
         aria-live="off"
