@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Conversation, Message } from '@zagaye/contract';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoViewer } from '@/components/media';
 import { VoicePlayer } from '@/components/media/VoicePlayer';
-import { Banner, EmptyState, Spinner } from '@/components/ui';
+import { Banner, EmptyState, Spinner, VirtualList } from '@/components/ui';
 import { useMe, useNow, useOnline } from '@/hooks';
 import { useBottomAnchor } from '@/hooks/chats/useBottomAnchor';
 import { useMarkRead } from '@/hooks/chats/useMarkRead';
@@ -90,7 +90,7 @@ export function MessageList({ chat }: { chat: Conversation }) {
           />
         </View>
       )}
-      <FlashList
+      <VirtualList
         // With its first page the list starts again from the foot.
         key={String(lacksFirstPage)}
         ref={list}

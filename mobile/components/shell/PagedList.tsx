@@ -1,7 +1,7 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { Button, QueryState } from '@/components/ui';
+import { Button, QueryState, VirtualList } from '@/components/ui';
 import { usePagedItems, useRefresh } from '@/hooks';
 import type { PagedQuery } from '@/hooks/usePagedItems';
 import { useStyles, useTheme, type Theme } from '@/theme';
@@ -53,7 +53,7 @@ export function PagedList<Item>({ query, empty, header, ...list }: PagedListProp
             {empty}
           </ScrollView>
         ) : (
-          <FlashList
+          <VirtualList
             data={items}
             onEndReached={loadMore}
             onEndReachedThreshold={1}

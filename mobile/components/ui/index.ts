@@ -28,6 +28,7 @@ export { Text } from './Text';
 export { TextLink } from './TextLink';
 export { ToastOutlet, ToastProvider, useToast } from './Toast';
 export { Touchable } from './Touchable';
+export { VirtualList } from './VirtualList';
 export { AmountField } from './fields/AmountField';
 export { ChoiceGroup } from './fields/ChoiceGroup';
 export { CodeField } from './fields/CodeField';

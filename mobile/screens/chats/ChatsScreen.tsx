@@ -1,10 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Conversation } from '@zagaye/contract';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChatRow } from '@/components/chats';
 import { OfflineNotice, TabHeader } from '@/components/shell';
-import { EmptyState, IconButton, QueryState, Screen, SearchField } from '@/components/ui';
+import {
+  EmptyState,
+  IconButton,
+  QueryState,
+  Screen,
+  SearchField,
+  VirtualList,
+} from '@/components/ui';
 import { useNow, useRefresh } from '@/hooks';
 import { useChatList } from '@/hooks/chats/useChatList';
 import type { TabProps } from '@/navigation/types';
@@ -50,7 +56,7 @@ export function ChatsScreen({ navigation }: TabProps<'Chats'>) {
               action={{ label: 'Start a chat', onPress: startChat }}
             />
           ) : (
-            <FlashList
+            <VirtualList
               {...refresh}
               data={chats}
               keyExtractor={(chat) => chat.id}
