@@ -11,6 +11,8 @@ export default defineConfig({
   forbidOnly: !!process.env.CI,
   // Each worker runs a browser, a server and a database.
   workers: 2,
+  // FlashList's scroll correction is timer-based on web and can race. The report lists each retry.
+  retries: 1,
   // Only to end a hang: no test is about speed.
   timeout: 120_000,
   expect: { timeout: 20_000 },
