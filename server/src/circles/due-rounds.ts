@@ -1,6 +1,7 @@
 import { and, type SQL } from 'drizzle-orm';
 import type { Context, Tx } from '../platform/context';
 import { transaction } from '../platform/database';
+import { forEachDue } from '../platform/sweeps';
 import { inRound, loadCircle } from './access';
 import { circleRounds, type CircleRow, type RoundRow } from './tables';
 
@@ -18,15 +19,14 @@ export async function forDueRounds(
     .where(isDue)
     .orderBy(circleRounds.dueDate)
     .limit(BATCH);
-  for (const found of due) {
-    await transaction(ctx, async (tx) => {
+  return forEachDue(ctx, due, (found) =>
+    transaction(ctx, async (tx) => {
       const circle = await loadCircle(tx, found, true);
       const [round] = await tx.db
         .select()
         .from(circleRounds)
         .where(and(inRound(circleRounds, found), isDue));
       if (round) await act(tx, circle, round);
-    });
-  }
-  return due.length;
+    }),
+  );
 }
