@@ -133,9 +133,12 @@ test('a message to a room of 5,000 takes the same two statements as one to a per
   const direct = await directChat(ada, bola);
 
   for (const id of [direct, room]) {
+    await world.settle();
     const queries = vi.spyOn(pg.Client.prototype, 'query');
     await ada.say(id, id);
     await hears(bola.socket, id);
+    // The relay's statement runs after local delivery.
+    await world.settle();
     // Sweeps run in this process too, so only what names the chat or its sender counts.
     const named = queries.mock.calls.filter(([, values]) =>
       [id, ada.id].some((key) => String(values).includes(key)),
