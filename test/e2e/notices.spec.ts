@@ -50,9 +50,11 @@ test('a notice that arrives shows as a toast, which opens what it is about', asy
 }) => {
   const ada = await world.signUp();
   const page = await phones.open(ada);
+  // The socket can connect before the screen that shows toasts has mounted.
+  await expect(shown(page, 'No chats yet')).toBeVisible();
   await expect
-    .poll(async () => (await world.ctx.io.in(userChannel(ada.id)).fetchSockets()).length)
-    .toBe(1);
+    .poll(() => world.ctx.io.local.in(userChannel(ada.id)).fetchSockets())
+    .toHaveLength(1);
 
   await notify(world.ctx, [ada.id], nearCap);
   await page.getByRole('button', { name: nearCap.title }).click();
