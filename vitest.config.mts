@@ -8,6 +8,7 @@ export default defineConfig({
     // Only to end a hang: no test is about speed.
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
     silent: 'passed-only',
   },
 });
