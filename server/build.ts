@@ -6,7 +6,7 @@ import { dependencies as contractDependencies } from '../contract/package.json';
 import { engines } from '../package.json';
 import { dependencies as serverDependencies, name, version } from './package.json';
 
-const ENTRIES = ['main.ts', 'operator.ts'];
+const ENTRIES = ['main.ts', 'operator.ts', 'hash-worker.ts'];
 // The contract is bundled, so the build installs its dependencies too.
 const dependencies = { ...contractDependencies, ...serverDependencies };
 const root = path.join(__dirname, '..');

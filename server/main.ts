@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { readSettings } from './src/config';
 import { createLogger } from './src/platform/log';
 import { createProductionServer } from './src/production';
@@ -8,8 +7,7 @@ const settings = readSettings();
 const log = createLogger(settings.LOG_LEVEL);
 
 async function main() {
-  const migrationsFolder = path.join(__dirname, 'migrations');
-  const server = await createProductionServer(settings, { log, migrationsFolder });
+  const server = await createProductionServer(settings, { log, buildDirectory: __dirname });
   const port = await server.listen(settings.PORT, settings.HOST);
   closeOnSignal(log, server.close);
   log.info({ port }, 'listening');

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { readSettings } from './src/config';
 import { runCommand } from './src/operator/commands';
 import { createLogger } from './src/platform/log';
@@ -7,8 +6,7 @@ import { createProductionServer } from './src/production';
 const log = createLogger('warn', process.stderr);
 
 async function main() {
-  const migrationsFolder = path.join(__dirname, 'migrations');
-  const server = await createProductionServer(readSettings(), { log, migrationsFolder });
+  const server = await createProductionServer(readSettings(), { log, buildDirectory: __dirname });
   const { ok, output } = await runCommand(server, process.argv.slice(2)).finally(server.close);
   console.log(output);
   process.exitCode = ok ? 0 : 1;

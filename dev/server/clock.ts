@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
-import { createPool } from '../../server/src/platform/database';
+import { createPool } from '../../server/src/platform/pool';
 
 const FOLLOW_EVERY_MS = 100;
 

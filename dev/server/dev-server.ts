@@ -37,6 +37,10 @@ export async function startDevServer(options: DevServerOptions) {
   const server = await createServer({
     databaseUrl,
     migrationsFolder: path.join(__dirname, '../../server/migrations'),
+    hashWorker: {
+      filename: path.join(__dirname, '../../server/hash-worker.ts'),
+      execArgv: ['--require', 'tsx/cjs'],
+    },
     connections: options.connections,
     secret: DEV_SECRET,
     log,

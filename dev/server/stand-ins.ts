@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { SECOND_MS } from '@zagaye/contract';
 import type { Logger } from 'pino';
-import { createPool } from '../../server/src/platform/database';
+import { createExpressServer } from '../../server/src/platform/express-server';
+import { createPool } from '../../server/src/platform/pool';
 import { WEBHOOK_PATH } from '../../server/src/platform/http';
 import { Refusal } from '../../server/src/platform/refusal';
 import { openPracticeBank } from './bank/practice-bank';
@@ -52,9 +52,9 @@ export async function startStandIns(options: StandInOptions) {
   }
 
   const audit = () => nextServer().audit();
-  const http = createServer(createConsoleApp({ bank, clock, log, settle, audit }));
+  const app = createConsoleApp({ bank, clock, log, settle, audit });
   // Callers close their own idle connections, so none is closed under a request that is on its way.
-  http.keepAliveTimeout = 0;
+  const http = createExpressServer(app, { keepAliveTimeout: 0 });
   await once(http.listen(port, LOOPBACK), 'listening');
 
   let latestTick: Promise<unknown> = Promise.resolve();

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
 import type { Logger } from 'pino';
@@ -8,9 +7,12 @@ import { assembleAreas } from './areas';
 import { createLimiter } from './platform/allowance';
 import { auditAreas, dailyAudit } from './platform/audit';
 import type { Context } from './platform/context';
-import { createPool, databaseOn, migrateDatabase } from './platform/database';
+import { databaseOn } from './platform/database';
+import { createExpressServer } from './platform/express-server';
+import { createHashPool, type HashWorkerEntry } from './platform/hash-pool';
 import { serveHttp } from './platform/http';
 import { trackInFlightWork } from './platform/in-flight';
+import { createPool, migrateDatabase } from './platform/pool';
 import { createSocketServer, serveSockets } from './platform/realtime';
 import { createSweeper, createSweepQueue, migrateSweepQueue } from './platform/sweeps';
 import type { Ports } from './ports';
@@ -18,6 +20,7 @@ import type { Ports } from './ports';
 export interface ServerOptions extends Ports {
   databaseUrl: string;
   migrationsFolder: string;
+  hashWorker: HashWorkerEntry;
   secret: string;
   log: Logger;
   /** How many proxies stand between a phone and this process. */
@@ -35,6 +38,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 export async function createServer({
   databaseUrl,
   migrationsFolder,
+  hashWorker,
   trustedProxies = 0,
   connections = 10,
   ...given
@@ -47,7 +51,7 @@ export async function createServer({
   await migrateDatabase(pool, migrationsFolder, () => migrateSweepQueue(backgroundPool, log));
 
   const app = express().set('trust proxy', trustedProxies).set('etag', false);
-  const http = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const http = createExpressServer(app, { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   const inFlight = trackInFlightWork(http);
   const db = databaseOn(pool);
   const runningEffects = new Set<Promise<unknown>>();
@@ -63,6 +67,7 @@ export async function createServer({
     pool,
     io: createSocketServer(http, { pool: backgroundPool, log, afterCommit: runEffect }),
     limiter: createLimiter(pool),
+    hashPool: createHashPool(hashWorker, log),
     queueSweep: createSweepQueue(db, clock),
     trackTask: inFlight.trackTask,
     afterCommit: runEffect,
@@ -100,7 +105,7 @@ export async function createServer({
       http.close();
       await Promise.all([ctx.io.close(), inFlight.drain(), Promise.resolve(stopSweeping?.())]);
       await Promise.all(runningEffects);
-      await Promise.all([pool.end(), socketPool.end(), backgroundPool.end()]);
+      await Promise.all([pool.end(), socketPool.end(), backgroundPool.end(), ctx.hashPool.close()]);
     },
   };
 }

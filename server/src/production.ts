@@ -1,15 +1,17 @@
+import path from 'node:path';
+import type { Logger } from 'pino';
 import { createDiskMediaStore } from './adapters/disk-media-store';
 import { createHttpIdentityRegistry } from './adapters/http-identity';
 import { createHttpPartner } from './adapters/http-partner';
 import { createSmppSender } from './adapters/smpp-sms';
 import { createSmtpSender } from './adapters/smtp-mail';
 import type { readSettings } from './config';
-import { createServer, type ServerOptions } from './create-server';
+import { createServer } from './create-server';
 
 /** The server with its real adapters. */
 export async function createProductionServer(
   settings: ReturnType<typeof readSettings>,
-  options: Pick<ServerOptions, 'log' | 'migrationsFolder'>,
+  { log, buildDirectory }: { log: Logger; buildDirectory: string },
 ) {
   const partner = { url: settings.PARTNER_URL, apiKey: settings.PARTNER_API_KEY };
   const sms = createSmppSender({
@@ -20,7 +22,9 @@ export async function createProductionServer(
   });
 
   const server = await createServer({
-    ...options,
+    log,
+    migrationsFolder: path.join(buildDirectory, 'migrations'),
+    hashWorker: { filename: path.join(buildDirectory, 'hash-worker.js') },
     databaseUrl: settings.DATABASE_URL,
     connections: settings.DATABASE_CONNECTIONS,
     secret: settings.SERVER_SECRET,

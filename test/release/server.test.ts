@@ -87,7 +87,7 @@ async function startWithInbox() {
 }
 
 test('the build holds only the server and the contract', async () => {
-  for (const entry of ['main', 'operator']) {
+  for (const entry of ['main', 'operator', 'hash-worker']) {
     const { sources } = JSON.parse(await readFile(path.join(folder, `${entry}.js.map`), 'utf8'));
     expect(sources).toContain(`../server/${entry}.ts`);
     expect(sources.filter((source) => !/^\.\.\/(server|contract)\//.test(source))).toEqual([]);

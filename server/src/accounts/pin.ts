@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { hash, verify } from '@node-rs/argon2';
 import { after, MINUTE_MS, PIN_RULES } from '@zagaye/contract';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../platform/context';
@@ -25,7 +24,14 @@ const whileUnlocked = and(
 );
 
 const selectPin = statement((db) =>
-  db.select({ hash: users.pinHash, lockedUntil: users.pinLockedUntil }).from(users).where(isUser),
+  db
+    .select({
+      hash: users.pinHash,
+      failCount: users.pinFailCount,
+      lockedUntil: users.pinLockedUntil,
+    })
+    .from(users)
+    .where(isUser),
 );
 
 const recordRight = statement((db) =>
@@ -81,7 +87,10 @@ export async function checkPin(
   if (!stored?.hash) throw new Refusal('wrong_state', 'Set your PIN first.');
   if (stored.lockedUntil && stored.lockedUntil > now) throw pinLocked(now, stored.lockedUntil);
 
-  if (await verify(stored.hash, pin, { secret: pinKey(ctx) })) {
+  if (await ctx.hashPool.verifyHash(stored.hash, pin, { secret: pinKey(ctx) })) {
+    // Read after the hash, so that parallel wrong guesses count. With none, nothing is written.
+    const [current] = await selectPin(ctx, { userId });
+    if (current?.failCount === 0 && !current.lockedUntil) return;
     const [recorded] = await recordRight(ctx, { userId, now });
     if (recorded) return;
   } else {
@@ -101,7 +110,7 @@ export async function checkPin(
 /** The columns of an account that has just been given this PIN. */
 export const freshPin = async (ctx: Context, pin: string) => ({
   ...NO_MISSES,
-  pinHash: await hash(pin, { ...HASH_COST, secret: pinKey(ctx) }),
+  pinHash: await ctx.hashPool.createHash(pin, { ...HASH_COST, secret: pinKey(ctx) }),
 });
 
 export async function setPin(ctx: Context, caller: Caller, pin: string, currentPin?: string) {

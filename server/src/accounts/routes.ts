@@ -39,7 +39,7 @@ export const accountsArea: Area = {
     ),
   ],
   sweeps: [dropOldCodes, dropExpiredSessions],
-  onSocket: closeWithSession,
+  createSocketHandler: (ctx) => (socket) => closeWithSession(ctx, socket),
   async forgetUser(tx, userId) {
     await eraseProfile(tx, userId);
     await endEverySession(tx, userId, 'deletion');

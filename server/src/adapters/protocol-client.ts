@@ -12,10 +12,19 @@ const CALL_TIMEOUT_MS = 8_000;
 const PROBE_TIMEOUT_MS = 2_000;
 
 /** Not `fetch`, whose web streams take several times the CPU time. It follows no redirect. */
-function sendRequest(url: URL, options: http.RequestOptions, body?: string) {
+function sendRequest(url: URL, options: http.RequestOptions, timeoutMs: number, body?: string) {
   const { request } = url.protocol === 'https:' ? https : http;
   return new Promise<http.IncomingMessage>((resolve, reject) => {
-    request(url, options, resolve).on('error', reject).end(body);
+    const outgoing = request(url, options, resolve);
+    // It also covers the response body, because the request closes only after that.
+    const timer = setTimeout(
+      () => outgoing.destroy(new Error(`${url.pathname} timed out after ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    outgoing
+      .on('error', reject)
+      .on('close', () => clearTimeout(timer))
+      .end(body);
   });
 }
 
@@ -36,7 +45,8 @@ export function createProtocolClient({ url, apiKey }: ServiceAddress) {
     try {
       const response = await sendRequest(
         new URL(base + path),
-        { method: body ? 'POST' : 'GET', headers, signal: AbortSignal.timeout(timeoutMs) },
+        { method: body ? 'POST' : 'GET', headers },
+        timeoutMs,
         body && JSON.stringify(body),
       );
       const content = await text(response);

@@ -51,7 +51,7 @@ export const endIfDue = (ctx: Context, auctionId: string) =>
       row.highestBidderId && row.highestBidKobo
         ? await endWithWinner(tx, row, row.highestBidderId, row.highestBidKobo)
         : await endWithNoBids(tx, row);
-    await reviseCard(tx, auctionId, `Auction ended · ${title}`);
+    reviseCard(tx, auctionId, `Auction ended · ${title}`);
   });
 
 export const endAuctions: Sweep = {

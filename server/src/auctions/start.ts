@@ -54,7 +54,7 @@ export const startAuction = (
 
     await takeStock(tx, [{ itemId: item.id, qty: 1 }]);
     for (const conversationId of conversationIds) {
-      await postCard(tx, {
+      postCard(tx, {
         conversationId,
         senderId: sellerId,
         kind: 'auction',

@@ -2,18 +2,20 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Tx } from '../platform/context';
 import { statement } from '../platform/database';
 import { emitTo } from '../platform/realtime';
-import { notFound } from '../platform/refusal';
-import { appendWhere, type Draft, given } from './append';
+import { createAppendStatement, createMessageBatch, type Draft } from './append';
 import { channelsOf } from './membership';
 import { conversations, messages } from './tables';
 
 // What the server posts records something that happened, so no block or departure stops it.
-const append = appendWhere(sql`true`);
+const append = createAppendStatement(sql`true`);
 
-async function post(tx: Tx, draft: Draft) {
-  const posted = await append(tx, draft);
-  if (!posted) throw notFound('chat');
-  emitTo(tx, posted.channels, 'message:new', posted.message);
+function post(tx: Tx, draft: Draft) {
+  const batch = createMessageBatch([draft], tx.clock.now());
+  append.defer(tx, batch.parameters, (storedRows) => {
+    const [posted] = batch.readResults(storedRows);
+    if (!posted) throw new Error(`Conversation ${draft.conversationId} does not exist`);
+    emitTo(tx, posted.channels, 'message:new', posted.message);
+  });
 }
 
 interface Card {
@@ -34,12 +36,12 @@ export const postLine = (tx: Tx, conversationId: string, body: string, aboutUser
 const rewriteCards = statement((db) =>
   db
     .update(messages)
-    .set({ body: sql`${given('body')}` })
+    .set({ body: sql`${sql.placeholder('body')}` })
     .from(conversations)
     .where(
       and(
-        eq(messages.refId, given('refId')),
-        ne(messages.body, given('body')),
+        eq(messages.refId, sql.placeholder('refId')),
+        ne(messages.body, sql.placeholder('body')),
         eq(conversations.id, messages.conversationId),
       ),
     )
@@ -52,9 +54,11 @@ const rewriteCards = statement((db) =>
 );
 
 /** Changes the summary on every card of one order, payment or auction. */
-export async function reviseCard(tx: Tx, refId: string, body: string) {
-  for (const card of await rewriteCards(tx, { refId, body })) {
-    const { conversationId, seq } = card;
-    emitTo(tx, channelsOf(card), 'message:revised', { conversationId, seq, body });
-  }
+export function reviseCard(tx: Tx, refId: string, body: string) {
+  rewriteCards.defer(tx, { refId, body }, (cards) => {
+    for (const card of cards) {
+      const { conversationId, seq } = card;
+      emitTo(tx, channelsOf(card), 'message:revised', { conversationId, seq, body });
+    }
+  });
 }

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context, Tx } from '../platform/context';
 import { statement, transaction } from '../platform/database';
 import { emitTo } from '../platform/realtime';
@@ -6,16 +6,24 @@ import { Refusal } from '../platform/refusal';
 import { addMembers, conversationChannel } from './membership';
 import { conversations, members } from './tables';
 
-const findDirect = statement((db) =>
+/** A query for the id of the direct chat of two users, in either order. */
+export const selectDirectConversation = (
+  db: Context['db'],
+  userId: SQLWrapper,
+  otherId: SQLWrapper,
+) =>
   db
     .select({ id: conversations.id })
     .from(conversations)
     .where(
       and(
-        eq(conversations.firstUserId, sql.placeholder('firstUserId')),
-        eq(conversations.secondUserId, sql.placeholder('secondUserId')),
+        eq(conversations.firstUserId, sql`least(${userId}::uuid, ${otherId})`),
+        eq(conversations.secondUserId, sql`greatest(${userId}::uuid, ${otherId})`),
       ),
-    ),
+    );
+
+const findDirect = statement((db) =>
+  selectDirectConversation(db, sql.placeholder('firstUserId'), sql.placeholder('secondUserId')),
 );
 
 /** Finds or creates the one chat of two people. It is in no Chats list until it has a message. */

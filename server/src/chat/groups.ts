@@ -86,8 +86,8 @@ export const addToGroup = (ctx: Context, userId: string, groupId: string, userId
     if (!first) return;
 
     refuseIfOverfull(group.memberCount + 1 + others.length);
-    if (others.length > 0) await postLine(tx, groupId, `${others.length + 1} people were added`);
-    else await postLine(tx, groupId, `${names.get(first)} was added`, first);
+    if (others.length > 0) postLine(tx, groupId, `${others.length + 1} people were added`);
+    else postLine(tx, groupId, `${names.get(first)} was added`, first);
     announceChange(tx, groupId);
   });
 
@@ -101,12 +101,7 @@ export const removeFromGroup = (ctx: Context, userId: string, groupId: string, m
     if (!member || !removed) throw notFound('member');
 
     await handGroupsOn(tx, memberId, [groupId]);
-    await postLine(
-      tx,
-      groupId,
-      `${member.displayName} ${leaving ? 'left' : 'was removed'}`,
-      memberId,
-    );
+    postLine(tx, groupId, `${member.displayName} ${leaving ? 'left' : 'was removed'}`, memberId);
     announceChange(tx, groupId);
   });
 

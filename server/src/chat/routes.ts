@@ -14,6 +14,7 @@ import { forgetChatter } from './forget';
 import { addToGroup, createGroup, listMembers, removeFromGroup } from './groups';
 import { listMessages, markRead } from './history';
 import { visibleUpload } from './media-access';
+import { createMessageStore } from './send';
 import { serveChat } from './socket';
 
 export const chatArea: Area = {
@@ -68,6 +69,9 @@ export const chatArea: Area = {
       lookUpNumber(ctx, userId, input.phone),
     ),
   ],
-  onSocket: serveChat,
+  createSocketHandler(ctx) {
+    const storeMessage = createMessageStore(ctx);
+    return (socket) => serveChat(ctx, socket, storeMessage);
+  },
   forgetUser: forgetChatter,
 };

@@ -1,12 +1,20 @@
 import type { Message, OutgoingMessage } from '@zagaye/contract';
+import DataLoader from 'dataloader';
 import { and, eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { uploads } from '../media/tables';
 import { uploadIdOf } from '../media/urls';
 import type { Context } from '../platform/context';
 import { violatesUnique } from '../platform/database';
+import { createKeyedQueue } from '../platform/keyed-queue';
 import { Refusal } from '../platform/refusal';
-import { appendWhere, type Draft, given } from './append';
+import {
+  type AppendStatement,
+  createAppendStatement,
+  createMessageBatch,
+  type Draft,
+  getDraftField,
+} from './append';
 import { blockBetween, refuseIfBlocked } from './blocks';
 import { readConversation } from './chat-list';
 import { selectMessages } from './history';
@@ -15,21 +23,36 @@ import { blocks, conversations, members, messages, ONE_PER_CLIENT_ID } from './t
 
 type Outgoing = z.output<typeof OutgoingMessage>;
 
-// Every check rides in the insert, so an accepted message costs one round trip.
-const appendIfAllowed = appendWhere(sql`
+/** `channels` must receive the message. It is missing for a re-send. */
+type StoredMessage = { message: Message; channels?: string[] };
+
+const MAX_BATCH_SIZE = 50;
+
+// Every check is part of the insert, so an accepted message costs one round trip.
+const isAllowed = sql`
   exists (
     select from ${members}
-    where user_id = ${given('senderId')} and conversation_id = ${conversations.id})
+    where user_id = ${getDraftField('senderId')} and conversation_id = ${conversations.id})
   and (type <> 'direct' or member_count = 2)
   and not exists (
     select from ${blocks}
     where ${blockBetween(conversations.firstUserId, conversations.secondUserId)})
   and not exists (
     select from ${messages}
-    where sender_id = ${given('senderId')} and client_id = ${given('clientId')})
-  and (${given('uploadId')}::uuid is null or exists (
+    where sender_id = ${getDraftField('senderId')} and client_id = ${getDraftField('clientId')})
+  and (${getDraftField('uploadId')}::uuid is null or exists (
     select from ${uploads}
-    where id = ${given('uploadId')} and owner_id = ${given('senderId')} and kind = ${given('kind')}))`);
+    where id = ${getDraftField('uploadId')} and owner_id = ${getDraftField('senderId')} and kind = ${getDraftField('kind')}))`;
+
+const isConversationUnlocked = sql`exists (
+  select from ${conversations}
+  where id = ${getDraftField('conversationId')} for no key update skip locked)`;
+
+const appendIfAllowed = createAppendStatement(isAllowed);
+// A batch skips locked conversations, so that one of them can't delay the others.
+const appendIfAllowedAndUnlocked = createAppendStatement(
+  sql`${isAllowed} and ${isConversationUnlocked}`,
+);
 
 const toDraft = (senderId: string, sent: Outgoing): Draft => ({
   senderId,
@@ -41,18 +64,51 @@ const toDraft = (senderId: string, sent: Outgoing): Draft => ({
   durationSec: sent.kind === 'voice' ? (sent.durationSec ?? null) : null,
 });
 
-/** Stores a user's message once. `channels` is who must hear of it, and is missing for a re-send. */
-export async function storeMessage(
-  ctx: Context,
-  senderId: string,
-  sent: Outgoing,
-): Promise<{ message: Message; channels?: string[] }> {
-  const stored = await appendIfAllowed(ctx, toDraft(senderId, sent)).catch((error) => {
-    if (!violatesUnique(error, ONE_PER_CLIENT_ID)) throw error;
-    return undefined;
-  });
-  return stored ?? { message: await firstCopyOrRefuse(ctx, senderId, sent) };
+async function appendDrafts(ctx: Context, append: AppendStatement, drafts: readonly Draft[]) {
+  const batch = createMessageBatch(drafts, ctx.clock.now());
+  return batch.readResults(await append(ctx, batch.parameters));
 }
+
+async function appendOne(ctx: Context, draft: Draft) {
+  try {
+    const [stored] = await appendDrafts(ctx, appendIfAllowed, [draft]);
+    return stored;
+  } catch (error) {
+    if (violatesUnique(error, ONE_PER_CLIENT_ID)) return undefined;
+    throw error;
+  }
+}
+
+/** Never rejects. Each draft that it leaves unstored goes to `appendOne`, which reports its error. */
+const appendBatch = (ctx: Context, drafts: readonly Draft[]) =>
+  appendDrafts(ctx, appendIfAllowedAndUnlocked, drafts).catch((err) => {
+    if (!violatesUnique(err, ONE_PER_CLIENT_ID)) ctx.log.warn({ err }, 'a message batch failed');
+    return drafts.map(() => undefined);
+  });
+
+/**
+ * Returns a function that stores a user's message once. Messages that arrive in one turn of the
+ * event loop share a statement and its commit.
+ */
+export function createMessageStore(ctx: Context) {
+  const runInConversationOrder = createKeyedQueue();
+  const batcher = new DataLoader((drafts: readonly Draft[]) => appendBatch(ctx, drafts), {
+    cache: false,
+    maxBatchSize: MAX_BATCH_SIZE,
+    batchScheduleFn: setImmediate,
+  });
+
+  return async (senderId: string, sent: Outgoing): Promise<StoredMessage> => {
+    const draft = toDraft(senderId, sent);
+    const stored = await runInConversationOrder(
+      draft.conversationId,
+      async () => (await batcher.load(draft)) ?? appendOne(ctx, draft),
+    );
+    return stored ?? { message: await firstCopyOrRefuse(ctx, senderId, sent) };
+  };
+}
+
+export type StoreMessage = ReturnType<typeof createMessageStore>;
 
 async function firstCopyOrRefuse(ctx: Context, senderId: string, sent: Outgoing) {
   const [first] = await selectMessages(ctx).where(

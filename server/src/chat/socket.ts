@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context, UserSocket } from '../platform/context';
 import { parseOrRefuse, Refusal, toApiError } from '../platform/refusal';
 import { joinChannels } from './membership';
-import { storeMessage } from './send';
+import type { StoreMessage } from './send';
 
 // Bounds the memory held for a client that sends without waiting for acknowledgements.
 const MAX_QUEUED_MEGABYTES = 1;
@@ -32,7 +32,7 @@ function checkSize(payloadBytes: number, queuedBytes: number) {
 }
 
 /** Returns a function that stores one socket's messages serially, in the order of its calls. */
-function createSendQueue(ctx: Context, senderId: string) {
+function createSendQueue(storeMessage: StoreMessage, senderId: string) {
   let previous: Promise<unknown> = Promise.resolve();
   let queuedBytes = 0;
 
@@ -42,15 +42,15 @@ function createSendQueue(ctx: Context, senderId: string) {
     const outgoing = parseOrRefuse(OutgoingMessage, payload);
 
     queuedBytes += payloadBytes;
-    const stored = previous.then(() => storeMessage(ctx, senderId, outgoing));
+    const stored = previous.then(() => storeMessage(senderId, outgoing));
     const dequeue = () => (queuedBytes -= payloadBytes);
     previous = stored.then(dequeue, dequeue);
     return stored;
   };
 }
 
-export async function serveChat(ctx: Context, socket: UserSocket) {
-  const enqueueMessage = createSendQueue(ctx, socket.data.userId);
+export async function serveChat(ctx: Context, socket: UserSocket, storeMessage: StoreMessage) {
+  const enqueueMessage = createSendQueue(storeMessage, socket.data.userId);
 
   /** Never rejects, whatever `payload` holds. */
   async function handleSend(payload: unknown): Promise<SendReply> {

@@ -6,6 +6,7 @@ import { statement } from '../platform/database';
 import { emitToUsers } from '../platform/realtime';
 import { given, inRound } from './access';
 import { type CellRow, circleMembers, type CircleRow, circles, contributions } from './tables';
+import { selectTally } from './tally';
 
 /** `ctes` run in the same statement, which saves a round trip under the circle's lock. */
 function bumpVersion(db: Context['db'], ...ctes: WithSubquery[]) {
@@ -44,17 +45,29 @@ export async function announce(tx: Tx, circleId: string, formerIds: string[] = [
   emitToUsers(tx, [...memberIds, ...formerIds], 'circle:update', { circleId, version });
 }
 
-/** Saves a cell, and returns the function that sends it to every member's phone. */
-export async function changeCell(tx: Tx, cell: CellRow) {
-  const { version, memberIds } = (await bumpWithCell(tx, cell))[0]!;
+const readTally = statement((db) => selectTally(db, given));
+
+/** Saves a cell and emits it to every member. */
+export function changeCell(
+  tx: Tx,
+  cell: CellRow,
+  state: CellState,
+  { includeTally }: { includeTally: boolean },
+) {
   const { circleId, round, userId, mark } = cell;
-  return (state: CellState, tally?: RoundTally) =>
-    emitToUsers(tx, memberIds, 'circle:update', {
+  let circle: { version: number; memberIds: string[] };
+  let tally: RoundTally | undefined;
+  bumpWithCell.defer(tx, cell, ([row]) => (circle = row!));
+  if (includeTally) readTally.defer(tx, cell, ([row]) => (tally = row));
+
+  tx.afterCommit(() =>
+    emitToUsers(tx, circle.memberIds, 'circle:update', {
       circleId,
-      version,
+      version: circle.version,
       cell: { round, userId, state, ...(mark && { mark }) },
       ...(tally && { tally }),
-    });
+    }),
+  );
 }
 
 /** A notice that opens the circle. It returns how many people had not had it yet. */

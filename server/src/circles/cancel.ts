@@ -29,7 +29,7 @@ export const cancelCircle = (ctx: Context, userId: string, circleId: string) =>
     for (const round of rounds) await emptyPot(tx, circle, round);
 
     const line = `${me.displayName} cancelled the circle.${was.state === 'running' ? ' Every contribution goes back to its payer.' : ''}`;
-    await postLine(tx, circle.conversationId, line, userId);
+    postLine(tx, circle.conversationId, line, userId);
     await tell(
       tx,
       circle,

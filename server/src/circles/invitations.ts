@@ -35,7 +35,7 @@ export const acceptInvitation = (
       .set({ accepted: true })
       .where(and(eq(circleMembers.circleId, circleId), eq(circleMembers.userId, userId)));
     await addMembers(tx, circle.conversationId, [userId]);
-    await postLine(tx, circle.conversationId, `${me.displayName} accepted the terms`, userId);
+    postLine(tx, circle.conversationId, `${me.displayName} accepted the terms`, userId);
     await startIfAgreed(tx, circle);
     await announce(tx, circleId);
   });
@@ -63,7 +63,7 @@ export const leaveCircle = (ctx: Context, userId: string, circleId: string) =>
     await removeMembers(tx, circle.conversationId, [userId]);
 
     const line = `${me.displayName} ${me.accepted ? 'left' : 'declined'}. The pot is now ${formatNaira(potKoboOf(circle))}.`;
-    await postLine(tx, circle.conversationId, line, userId);
+    postLine(tx, circle.conversationId, line, userId);
     await tell(
       tx,
       circle,

@@ -125,7 +125,7 @@ export async function finishIfPaidOut(tx: Tx, circle: CircleRow) {
     and(eq(contributions.circleId, circle.id), isNull(contributions.paidAt)),
   );
   const line = `The circle has finished. ${unpaid ? `${formatNaira(unpaid * circle.amountKobo)} is still owed.` : 'Everyone has paid and collected.'}`;
-  await postLine(tx, circle.conversationId, line);
+  postLine(tx, circle.conversationId, line);
   await tell(tx, circle, await loadMembers(tx, circle.id), line);
 }
 
@@ -169,7 +169,7 @@ export const potPayout: Purpose<Outflow, CircleRow> = {
   async settle(tx, payment, circle) {
     const { round, userId } = outflowOf(payment);
     const collected = `collected ${formatNaira(payment.amountKobo)} for round ${round}`;
-    await postLine(tx, circle.conversationId, `${payment.toLabel} ${collected}`, userId);
+    postLine(tx, circle.conversationId, `${payment.toLabel} ${collected}`, userId);
     await tell(tx, circle, [{ userId }], `You ${collected}.`);
     await reviewPot(tx, payment, circle);
   },

@@ -66,7 +66,7 @@ async function releaseShort(
     ? `${organiser.displayName} released round ${round.round} early`
     : `Round ${round.round} was released after ${AUTO_RELEASE_DAYS} days late`;
   const line = `${cause}, ${formatNaira(unpaid * circle.amountKobo)} short.`;
-  await postLine(tx, circle.conversationId, line, organiser?.userId);
+  postLine(tx, circle.conversationId, line, organiser?.userId);
   await tell(tx, circle, members, line);
   await releaseRound(tx, circle, round, release);
 }

@@ -57,6 +57,6 @@ export async function startIfAgreed(tx: Tx, circle: CircleRow) {
   await saveCircle(tx, circle.id, { state: 'running' });
 
   const line = `Everyone has accepted. The first ${formatNaira(circle.amountKobo)} is due on ${formatDueDate(circle.startDate)}.`;
-  await postLine(tx, circle.conversationId, line);
+  postLine(tx, circle.conversationId, line);
   await tell(tx, circle, members, line);
 }

@@ -76,7 +76,7 @@ async function insertCircle(tx: Tx, organiserId: string, { memberIds, ...draft }
   await seatMembers(tx, id, memberIds, [organiserId]);
 
   const { circle, me } = await lockAsMember(tx, id, organiserId);
-  await postLine(
+  postLine(
     tx,
     conversationId,
     `${me.displayName} started the circle: ${describeTerms(circle)}`,
@@ -146,7 +146,7 @@ async function changeTerms(
   await tell(tx, circle, dropped, `${organiser.displayName} took you out of the circle.`);
 
   const line = `${organiser.displayName} changed the terms: ${describeTerms(circle)}.${weight === 'major' ? ' Check your turn and accept again.' : ''}`;
-  await postLine(tx, circle.conversationId, line, organiser.userId);
+  postLine(tx, circle.conversationId, line, organiser.userId);
   await tell(
     tx,
     circle,

@@ -43,12 +43,7 @@ export function buildBalanceUpdate(db: Tx['db'], ...ctes: WithSubquery[]) {
         eq(ledgerAccounts.id, change.accountId),
         notInArray(ledgerAccounts.id, SYSTEM_ACCOUNT_IDS),
       ),
-    )
-    .returning({
-      id: ledgerAccounts.id,
-      netKobo: ledgerAccounts.netKobo,
-      reservedKobo: ledgerAccounts.reservedKobo,
-    });
+    );
 }
 
 const updateBalance = statement((db) => buildBalanceUpdate(db));
@@ -61,17 +56,18 @@ const updateBalanceAndInsertPosting = statement((db) => {
   return buildBalanceUpdate(db, db.$with('posting').as(insert));
 });
 
-export async function reserve(tx: Tx, accountId: string, kobo: number, { forced = false } = {}) {
-  await updateBalance(tx, { accountId, netChangeKobo: 0, reservedChangeKobo: kobo, forced });
+export function reserve(tx: Tx, accountId: string, kobo: number, { forced = false } = {}) {
+  updateBalance.defer(tx, { accountId, netChangeKobo: 0, reservedChangeKobo: kobo, forced });
 }
 
-export const unreserve = (tx: Tx, move: Move) => reserve(tx, move.fromAccountId, -move.amountKobo);
+export const unreserve = (tx: Tx, move: Pick<Move, 'fromAccountId' | 'amountKobo'>) =>
+  reserve(tx, move.fromAccountId, -move.amountKobo);
 
 /**
- * Inserts the posting, and updates and returns its accounts in id order. Each account has its own
+ * Inserts the posting, and updates its accounts in id order. Each account has its own
  * statement: one that locks both rows and then updates them deadlocks on a contended account.
  */
-async function applyPosting(tx: Tx, posting: Move & { reversal: boolean }) {
+function applyPosting(tx: Tx, posting: Move & { reversal: boolean }) {
   const { fromAccountId, toAccountId, amountKobo, reversal } = posting;
   const debit: BalanceChange = {
     accountId: fromAccountId,
@@ -88,23 +84,15 @@ async function applyPosting(tx: Tx, posting: Move & { reversal: boolean }) {
   };
   const [first, second] = fromAccountId < toAccountId ? [debit, credit] : [credit, debit];
 
-  const firstRows = SYSTEM_ACCOUNT_IDS.includes(first.accountId)
-    ? []
-    : await updateBalance(tx, first);
-  const postedAt = tx.clock.now();
-  const secondRows = await updateBalanceAndInsertPosting(tx, { ...posting, ...second, postedAt });
-  return [...firstRows, ...secondRows];
+  if (!SYSTEM_ACCOUNT_IDS.includes(first.accountId)) updateBalance.defer(tx, first);
+  updateBalanceAndInsertPosting.defer(tx, { ...posting, ...second, postedAt: tx.clock.now() });
 }
 
-/** Moves reserved money, and returns the unreserved balance of the credited account. */
-export async function post(tx: Tx, move: Move): Promise<number> {
-  const accounts = await applyPosting(tx, { ...move, reversal: false });
-  const credited = accounts.findLast(({ id }) => id === move.toAccountId);
-  return credited ? credited.netKobo - credited.reservedKobo : 0;
-}
+/** Moves reserved money. */
+export const post = (tx: Tx, move: Move) => applyPosting(tx, { ...move, reversal: false });
 
 /** Posts the opposite of `move`, whether or not its receiver still has the money. */
-export async function postReversal(tx: Tx, move: Move) {
+export function postReversal(tx: Tx, move: Move) {
   const { fromAccountId: toAccountId, toAccountId: fromAccountId } = move;
-  await applyPosting(tx, { ...move, fromAccountId, toAccountId, reversal: true });
+  applyPosting(tx, { ...move, fromAccountId, toAccountId, reversal: true });
 }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Context } from '../platform/context';
+import type { Context, Tx } from '../platform/context';
 import { placeholders, statement } from '../platform/database';
 import { emitToUsers } from '../platform/realtime';
 import { presentNotice } from './inbox';
@@ -28,18 +28,38 @@ const insertNotices = statement((db) => {
     .from(sql`inserted`);
 });
 
+const createValues = (ctx: Context, userIds: string[], notice: NewNotice) => ({
+  title: notice.title,
+  body: notice.body,
+  link: notice.link,
+  onceKey: notice.onceKey ?? null,
+  createdAt: ctx.clock.now(),
+  userIdsJson: JSON.stringify([...new Set(userIds)]),
+});
+
+function deliverNotices(
+  ctx: Context,
+  values: ReturnType<typeof createValues>,
+  storedRows: Awaited<ReturnType<typeof insertNotices>>,
+) {
+  const { title, body, link } = values;
+  for (const { id, userId } of storedRows) {
+    emitToUsers(ctx, [userId], 'notice:new', presentNotice({ ...values, id, read: false }));
+    ctx.afterCommit(() => ctx.push?.send(userId, { title, body, link }));
+  }
+}
+
 /** Stores the notice for each user, emits it to their devices, and returns how many were new. */
 export async function notify(ctx: Context, userIds: string[], notice: NewNotice): Promise<number> {
   if (userIds.length === 0) return 0;
-  const { title, body, link, onceKey = null } = notice;
-  const values = { title, body, link, onceKey, createdAt: ctx.clock.now() };
-  const userIdsJson = JSON.stringify([...new Set(userIds)]);
-  const stored = await insertNotices(ctx, { ...values, userIdsJson });
+  const values = createValues(ctx, userIds, notice);
+  const storedRows = await insertNotices(ctx, values);
+  deliverNotices(ctx, values, storedRows);
+  return storedRows.length;
+}
 
-  for (const row of stored) {
-    const presented = presentNotice({ ...values, id: row.id, read: false });
-    emitToUsers(ctx, [row.userId], 'notice:new', presented);
-    ctx.afterCommit(() => ctx.push?.send(row.userId, { title, body, link }));
-  }
-  return stored.length;
+/** `notify` as a deferred write, for a transaction that holds a contended lock. */
+export function deferNotice(tx: Tx, userIds: string[], notice: NewNotice) {
+  const values = createValues(tx, userIds, notice);
+  insertNotices.defer(tx, values, (storedRows) => deliverNotices(tx, values, storedRows));
 }

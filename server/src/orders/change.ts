@@ -81,7 +81,7 @@ export async function changeOrder(
     : order.timeline;
   const changed = { ...order, ...changes, timeline, version: order.version + 1, updatedAt: now };
 
-  await write(tx, {
+  write.defer(tx, {
     ...changed,
     // The driver would write these as SQL arrays.
     setAside: JSON.stringify(changed.setAside),
@@ -93,8 +93,8 @@ export async function changeOrder(
   if (changed.state !== order.state) {
     if (changed.state === 'completed') await countCompletedOrders(tx, order.shopId, 1);
     if (order.state === 'completed') await countCompletedOrders(tx, order.shopId, -1);
-    await reviseCard(tx, order.id, previewOf(changed));
+    reviseCard(tx, order.id, previewOf(changed));
   }
-  if (event) await sendNotices(tx, changed, event);
+  if (event) sendNotices(tx, changed, event);
   return changed;
 }

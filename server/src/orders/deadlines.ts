@@ -21,7 +21,7 @@ const applyDeadline = (ctx: Context, listener: OrderListener, id: string) =>
       case 'pending':
         return callOff(tx, listener, order, 'expired');
       case 'paid':
-        await sendNotices(tx, order, 'still_unshipped');
+        sendNotices(tx, order, 'still_unshipped');
         return changeOrder(tx, order, { dueAt: null });
       case 'shipped':
         return changeOrder(tx, order, { state: 'completed', dueAt: null }, 'auto_completed');

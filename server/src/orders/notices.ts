@@ -1,5 +1,5 @@
 import { formatNaira, type OrderEvent, orderName, type OrderParty } from '@zagaye/contract';
-import { notify } from '../notifications/notify';
+import { deferNotice } from '../notifications/notify';
 import type { Tx } from '../platform/context';
 import type { OrderRecord } from './record';
 
@@ -73,10 +73,10 @@ const NOTICES: Partial<Record<Occasion, Wording>> = {
   }),
 };
 
-export async function sendNotices(tx: Tx, order: OrderRecord, occasion: Occasion) {
+export function sendNotices(tx: Tx, order: OrderRecord, occasion: Occasion) {
   const notices = NOTICES[occasion]?.(wordsOf(order)) ?? {};
   for (const [party, [title, body]] of Object.entries(notices)) {
     const userId = party === 'buyer' ? order.buyerId : order.sellerId;
-    await notify(tx, [userId], { title, body, link: `orders/${order.id}` });
+    deferNotice(tx, [userId], { title, body, link: `orders/${order.id}` });
   }
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   after,
   type NewOrder,
@@ -5,25 +6,28 @@ import {
   type OrderEvent,
   type OrderLine,
 } from '@zagaye/contract';
-import { eq, sql } from 'drizzle-orm';
+import { eq, exists, sql } from 'drizzle-orm';
 import { findPerson, personColumns } from '../accounts/people';
 import { users } from '../accounts/tables';
-import { refuseIfBlocked } from '../chat/blocks';
+import { blockBetween, refuseIfBlocked } from '../chat/blocks';
 import { postCard } from '../chat/cards';
-import { directConversationId } from '../chat/conversations';
+import { directConversationId, selectDirectConversation } from '../chat/conversations';
+import { blocks } from '../chat/tables';
 import type { Context, Tx } from '../platform/context';
-import { statement, transaction } from '../platform/database';
+import { placeholders, statement, transaction, violatesUnique } from '../platform/database';
 import { notFound, Refusal } from '../platform/refusal';
 import { items, shops } from '../shops/tables';
 import { announceOrder, nullable, previewOf, priceOf } from './change';
 import { type OrderRecord, selectOrders } from './record';
 import { searchWordsOf } from './search';
 import { byItem, readShelf, refuseIfShort } from './stock';
-import { orderCounters, orders } from './tables';
+import { ORDER_KEY_CONSTRAINT, orderCounters, orders } from './tables';
 
 const given = sql.placeholder;
 
-const findByKey = statement((db) => selectOrders(db).where(eq(orders.scopedKey, given('key'))));
+const hasKey = eq(orders.scopedKey, given('key'));
+
+const findByKey = statement((db) => selectOrders(db).where(hasKey));
 
 const findParties = statement((db) =>
   db
@@ -34,6 +38,9 @@ const findParties = statement((db) =>
       shopCompletedOrders: shops.completedOrders,
       sellerId: shops.ownerId,
       buyer: personColumns,
+      conversationId: sql<string | null>`${selectDirectConversation(db, users.id, shops.ownerId)}`,
+      isBlocked: exists(db.select().from(blocks).where(blockBetween(users.id, shops.ownerId))),
+      isKeyUsed: exists(db.select().from(orders).where(hasKey)),
     })
     .from(shops)
     .innerJoin(users, eq(users.id, given('buyerId')))
@@ -53,72 +60,80 @@ const takeNumber = statement((db) =>
 );
 
 const insertOrder = statement((db) =>
-  db
-    .insert(orders)
-    .values({
-      number: given('number'),
-      version: 1,
-      scopedKey: given('scopedKey'),
-      shopId: given('shopId'),
-      sellerId: given('sellerId'),
-      buyerId: given('buyerId'),
-      conversationId: given('conversationId'),
-      lines: given('lines'),
-      held: given('held'),
-      setAside: given('setAside'),
-      fulfilment: given('fulfilment'),
-      deliverTo: nullable('deliverTo'),
-      totalKobo: given('totalKobo'),
-      feeKobo: given('feeKobo'),
-      state: 'pending',
-      dueAt: given('dueAt'),
-      timeline: given('timeline'),
-      searchWords: given('searchWords'),
-      createdAt: given('now'),
-      updatedAt: given('now'),
-    })
-    .onConflictDoNothing({ target: orders.scopedKey })
-    .returning(),
+  db.insert(orders).values({
+    ...placeholders('id', 'number', 'version', 'scopedKey', 'shopId', 'sellerId', 'buyerId'),
+    ...placeholders('conversationId', 'lines', 'held', 'setAside', 'fulfilment', 'totalKobo'),
+    ...placeholders(
+      'feeKobo',
+      'state',
+      'dueAt',
+      'timeline',
+      'searchWords',
+      'createdAt',
+      'updatedAt',
+    ),
+    deliverTo: nullable('deliverTo'),
+  }),
 );
 
 interface Draft extends Pick<OrderRecord, 'scopedKey' | 'lines' | 'deliverTo' | 'dueAt'> {
   event: Extract<OrderEvent, 'placed' | 'placed_by_seller' | 'won'>;
 }
 
-/** Gives nothing if another request used the draft's key first. */
-async function createOrder(ctx: Context, parties: Parties, { event, ...draft }: Draft) {
+function buildOrder(
+  parties: Parties,
+  draft: Draft,
+  assigned: Pick<OrderRecord, 'number' | 'conversationId' | 'createdAt'>,
+): OrderRecord {
+  const { event, lines, deliverTo } = draft;
+  return {
+    id: randomUUID(),
+    version: 1,
+    scopedKey: draft.scopedKey,
+    shopId: parties.shopId,
+    shopName: parties.shopName,
+    shopCompletedOrders: parties.shopCompletedOrders,
+    sellerId: parties.sellerId,
+    buyerId: parties.buyer.id,
+    buyer: parties.buyer,
+    lines,
+    held: event === 'won',
+    setAside: event === 'won' ? byItem(lines) : [],
+    fulfilment: deliverTo ? 'delivery' : 'pickup',
+    deliverTo,
+    state: 'pending',
+    processing: null,
+    paymentId: null,
+    refundId: null,
+    refundedFrom: null,
+    refundRequest: null,
+    shippingNote: null,
+    dueAt: draft.dueAt,
+    timeline: [{ event, at: assigned.createdAt.toISOString() }],
+    updatedAt: assigned.createdAt,
+    ...assigned,
+    ...priceOf(lines, null),
+  };
+}
+
+async function createOrder(ctx: Context, parties: Parties, draft: Draft) {
   const buyerId = parties.buyer.id;
   const [senderId, otherId] =
-    event === 'placed' ? [buyerId, parties.sellerId] : [parties.sellerId, buyerId];
-  const conversationId = await directConversationId(ctx, senderId, otherId);
+    draft.event === 'placed' ? [buyerId, parties.sellerId] : [parties.sellerId, buyerId];
+  const conversationId =
+    parties.conversationId ?? (await directConversationId(ctx, senderId, otherId));
   // Taken ahead of the transaction, so that a shop's buyers never queue for its counter.
-  const [counter] = await takeNumber(ctx, parties);
+  const { number } = (await takeNumber(ctx, parties))[0]!;
+  const order = buildOrder(parties, draft, { number, conversationId, createdAt: ctx.clock.now() });
 
-  return transaction(ctx, async (tx) => {
-    const now = tx.clock.now();
-    const [row] = await insertOrder(tx, {
-      ...parties,
-      ...draft,
-      ...counter,
-      ...priceOf(draft.lines, null),
-      buyerId,
-      conversationId,
-      held: event === 'won',
-      setAside: event === 'won' ? byItem(draft.lines) : [],
-      fulfilment: draft.deliverTo ? 'delivery' : 'pickup',
-      timeline: [{ event, at: now.toISOString() }],
-      searchWords: searchWordsOf(parties),
-      now,
-    });
-    if (!row) return undefined;
-
-    const order: OrderRecord = { ...parties, ...row };
+  await transaction(ctx, async (tx) => {
+    insertOrder.defer(tx, { searchWords: searchWordsOf(order), ...order });
     // Sent ahead of the card, so that the app has the order by the time it draws it.
     announceOrder(tx, order);
     const body = previewOf(order);
-    await postCard(tx, { conversationId, senderId, kind: 'order', refId: order.id, body });
-    return order;
+    postCard(tx, { conversationId, senderId, kind: 'order', refId: order.id, body });
   });
+  return order;
 }
 
 const toLine = (
@@ -151,11 +166,11 @@ async function freezeLines(ctx: Context, request: NewOrder, bySeller: boolean) {
   return lines;
 }
 
-async function findRepeat(ctx: Context, key: string, buyerId: string, request: NewOrder) {
-  const [order] = await findByKey(ctx, { key });
+async function readRepeat(ctx: Context, key: string, buyerId: string, request: NewOrder) {
+  const order = (await findByKey(ctx, { key }))[0]!;
   const goods = ({ lines }: Pick<NewOrder, 'lines'>) =>
     lines.map(({ itemId, qty }) => `${qty}×${itemId}`).join();
-  if (order && (order.buyerId !== buyerId || goods(order) !== goods(request))) {
+  if (order.buyerId !== buyerId || goods(order) !== goods(request)) {
     throw new Refusal('key_reused', 'That request already placed a different order.');
   }
   return order;
@@ -165,12 +180,11 @@ async function findRepeat(ctx: Context, key: string, buyerId: string, request: N
 export async function placeOrder(ctx: Context, userId: string, request: NewOrder) {
   const { shopId, buyerId = userId } = request;
   const scopedKey = `${userId}:${request.clientId}`;
-  const repeat = await findRepeat(ctx, scopedKey, buyerId, request);
-  if (repeat) return repeat;
+  const [parties] = await findParties(ctx, { shopId, buyerId, key: scopedKey });
+  if (parties?.isKeyUsed) return readRepeat(ctx, scopedKey, buyerId, request);
 
   const bySeller = buyerId !== userId;
   if (bySeller && !(await findPerson(ctx, buyerId))) throw notFound('customer');
-  const [parties] = await findParties(ctx, { shopId, buyerId });
   if (!parties) throw notFound('shop');
   if (bySeller && parties.sellerId !== userId) {
     throw new Refusal('forbidden', "Only the shop's owner can make an order for someone else.");
@@ -179,16 +193,21 @@ export async function placeOrder(ctx: Context, userId: string, request: NewOrder
     throw new Refusal('invalid_input', "You can't buy from your own shop.");
   }
   if (!parties.shopActive) throw new Refusal('wrong_state', 'This shop is not taking orders now.');
-  await refuseIfBlocked(ctx, userId, bySeller ? buyerId : parties.sellerId);
+  if (parties.isBlocked) await refuseIfBlocked(ctx, userId, bySeller ? buyerId : parties.sellerId);
 
-  const order = await createOrder(ctx, parties, {
-    event: bySeller ? 'placed_by_seller' : 'placed',
-    scopedKey,
-    lines: await freezeLines(ctx, request, bySeller),
-    deliverTo: request.deliverTo ?? null,
-    dueAt: after(ctx.clock.now(), ORDER_RULES.payWithinMs),
-  });
-  return order ?? (await findRepeat(ctx, scopedKey, buyerId, request))!;
+  try {
+    return await createOrder(ctx, parties, {
+      event: bySeller ? 'placed_by_seller' : 'placed',
+      scopedKey,
+      lines: await freezeLines(ctx, request, bySeller),
+      deliverTo: request.deliverTo ?? null,
+      dueAt: after(ctx.clock.now(), ORDER_RULES.payWithinMs),
+    });
+  } catch (error) {
+    if (!violatesUnique(error, ORDER_KEY_CONSTRAINT)) throw error;
+    // A concurrent request used `scopedKey` first.
+    return readRepeat(ctx, scopedKey, buyerId, request);
+  }
 }
 
 interface HeldUnit {
@@ -201,7 +220,7 @@ interface HeldUnit {
 
 /** An auction winner's order, for a unit that has already left the stock. */
 export async function placeHeldOrder(tx: Tx, unit: HeldUnit): Promise<string> {
-  const [parties] = await findParties(tx, { ...unit });
+  const [parties] = await findParties(tx, { ...unit, key: null });
   const [item] = await tx.db.select().from(items).where(eq(items.id, unit.itemId));
   const order = await createOrder(tx, parties!, {
     event: 'won',
@@ -210,5 +229,5 @@ export async function placeHeldOrder(tx: Tx, unit: HeldUnit): Promise<string> {
     deliverTo: null,
     dueAt: unit.payBy,
   });
-  return order!.id;
+  return order.id;
 }

@@ -9,7 +9,7 @@ import { shops } from '../shops/tables';
 import { orders } from './tables';
 
 /** An order's row, with all else that its events, notices and quotes need. */
-export interface OrderRecord extends Omit<typeof orders.$inferSelect, 'searchWords'> {
+export interface OrderRecord extends Omit<typeof orders.$inferSelect, 'serial' | 'searchWords'> {
   buyer: Person;
   shopName: string;
   shopCompletedOrders: number;

@@ -24,6 +24,8 @@ export const hasLiveDeadline = (order: Record<'state' | 'processing', Column>) =
 export const hasOpenRefundRequest = (order: Record<'state' | 'refundRequest', Column>) =>
   sql`${order.state} in ('paid', 'shipped', 'completed') and ${order.refundRequest} ->> 'declined' = 'false'`;
 
+export const ORDER_KEY_CONSTRAINT = 'orders_scopedKey_unique';
+
 export const orders = pgTable(
   'orders',
   {
@@ -32,7 +34,7 @@ export const orders = pgTable(
     number: integer().notNull(),
     version: integer().notNull(),
     /** `<maker>:<clientId>`. An auction's order has none. */
-    scopedKey: text().unique(),
+    scopedKey: text().unique(ORDER_KEY_CONSTRAINT),
     shopId: uuid()
       .notNull()
       .references(() => shops.id),

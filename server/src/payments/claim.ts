@@ -2,7 +2,7 @@ import { formatNaira, type PaymentRecipient } from '@zagaye/contract';
 import type { Tx } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { lockWallets } from '../wallets/read';
-import { payerObstacle } from './payer';
+import { findPayerObstacle, sumSentTodayKobo } from './payer';
 import { type AnyPayable, type Asking, readTerms } from './quote';
 import { capOf, refuseIfOverCap } from './receiver';
 import { recordPayment } from './record';
@@ -30,12 +30,16 @@ export async function claim(tx: Tx, purpose: AnyPayable, request: Claim) {
     receiver.wallet && !refundOf && capOf(receiver.wallet) !== null
       ? receiver.wallet.userId
       : undefined;
-  const locked = await lockWallets(tx, request.payerId, cappedUserId);
+  // One round trip. PostgreSQL runs them in order, so the sum is read under the lock.
+  const [locked, sentTodayKobo] = await Promise.all([
+    lockWallets(tx, request.payerId, cappedUserId),
+    sumSentTodayKobo(tx, request.payerId),
+  ]);
   const payer = locked.find((wallet) => wallet.userId === request.payerId)!;
-  const obstacle = await payerObstacle(tx, payer, terms);
+  const obstacle = findPayerObstacle(tx, payer, sentTodayKobo, terms);
   if (obstacle) throw obstacle;
 
-  const recorded = await recordPayment(tx, purpose, {
+  const recorded = recordPayment(tx, purpose, {
     startedBy: 'user',
     scopedKey: request.scopedKey,
     fingerprint: request.fingerprint,

@@ -22,7 +22,7 @@ export const correction: Purpose = {
   load: async () => null,
   async reverse(tx, payment) {
     if (await returnsAReversal(tx, payment)) return;
-    await startDraft(
+    startDraft(
       tx,
       correction,
       { ...payment, scopedKey: scopeKey('again', payment.id) },
@@ -32,7 +32,7 @@ export const correction: Purpose = {
 };
 
 /** Sends a payment's money, fee included, back the way it came, whatever its receiver has left. */
-export async function takeBack(tx: Tx, payment: PaymentRow) {
+export function takeBack(tx: Tx, payment: PaymentRow) {
   const draft = {
     scopedKey: scopeKey('correction', payment.id),
     fromUserId: payment.toUserId,
@@ -50,7 +50,7 @@ export async function takeBack(tx: Tx, payment: PaymentRow) {
     recipient: payment.recipient,
     description: 'Correction for a payment that was both refunded and reversed',
   };
-  await startDraft(tx, correction, draft, { forced: true });
+  startDraft(tx, correction, draft, { forced: true });
 }
 
 /** For a payment just reversed: takes back whatever had already returned its money. */
@@ -64,5 +64,5 @@ export async function correctDoubleReturn(tx: Tx, reversed: PaymentRow) {
         eq(payments.state, 'succeeded'),
       ),
     );
-  if (returned) await takeBack(tx, returned);
+  if (returned) takeBack(tx, returned);
 }

@@ -10,21 +10,22 @@ const moveWaitingLeg = statement((db) =>
   db
     .update(legs)
     .set({ state: sql`${sql.placeholder('state')}` })
-    .where(and(eq(legs.paymentId, sql.placeholder('paymentId')), eq(legs.state, 'waiting')))
-    .returning(),
+    .where(and(eq(legs.paymentId, sql.placeholder('paymentId')), sql`${legs.state} = 'waiting'`))
+    .returning({ fromAccountId: legs.fromAccountId, amountKobo: legs.amountKobo }),
 );
 
 /** The main leg succeeded, so the fee may follow. */
-export async function sendFee(tx: Tx, payment: PaymentRow) {
+export function sendFee(tx: Tx, payment: PaymentRow) {
   if (payment.feeKobo === 0) return;
-  const [fee] = await moveWaitingLeg(tx, { paymentId: payment.id, state: 'sending' });
-  if (fee) wake(tx, SEND_LEGS);
+  moveWaitingLeg.defer(tx, { paymentId: payment.id, state: 'sending' }, ([fee]) => {
+    if (fee) wake(tx, SEND_LEGS);
+  });
 }
 
 /** The main leg moved nothing, so no fee is due. */
 export async function dropFee(tx: Tx, payment: PaymentRow) {
   const [fee] = await moveWaitingLeg(tx, { paymentId: payment.id, state: 'dropped' });
-  if (fee) await unreserve(tx, fee);
+  if (fee) unreserve(tx, fee);
 }
 
 /**
@@ -49,7 +50,7 @@ export async function realignFee(tx: Tx, payment: PaymentRow, ended: Leg) {
     .reduce((sum, leg) => sum + direction(leg), 0);
   if (moved === wanted) return;
 
-  await queueOwedLeg(tx, {
+  queueOwedLeg(tx, {
     ...(moved < wanted
       ? route
       : { fromAccountId: route.toAccountId, toAccountId: route.fromAccountId }),

@@ -4,6 +4,7 @@ import { PLATFORM } from '../ledger/accounts';
 import { reserve } from '../ledger/book';
 import type { Tx } from '../platform/context';
 import { statement } from '../platform/database';
+import { selectJsonRows } from '../platform/json-rows';
 import { newReference } from '../platform/reference';
 import { wake } from '../platform/sweeps';
 import { type Leg, legs, type PaymentRow } from './tables';
@@ -15,13 +16,8 @@ const FIRST_RETRY_MS = 30 * SECOND_MS;
 export type Route = Pick<Leg, 'fromAccountId' | 'toAccountId'>;
 
 /** Inserts the `Leg` objects in the JSON array of the `legsJson` placeholder. */
-export function buildLegsInsert(db: Tx['db']) {
-  const fields = Object.entries(getTableColumns(legs)).map(
-    ([key, column]) => `"${key}" ${column.getSQLType()}`,
-  );
-  const rows = sql`json_to_recordset(${sql.placeholder('legsJson')})`;
-  return db.insert(legs).select(sql`select * from ${rows} as leg(${sql.raw(fields.join())})`);
-}
+export const buildLegsInsert = (db: Tx['db']) =>
+  db.insert(legs).select(selectJsonRows(sql.placeholder('legsJson'), getTableColumns(legs)));
 
 const insertLegs = statement(buildLegsInsert);
 
@@ -32,7 +28,7 @@ export const feeRoute = (payment: Route & Pick<PaymentRow, 'refundOf'>): Route =
     : { fromAccountId: payment.fromAccountId, toAccountId: PLATFORM };
 
 /** Queues a transfer that is owed whatever the payer has, later after each refusal. */
-export async function queueOwedLeg(
+export function queueOwedLeg(
   tx: Tx,
   owed: Route & Pick<Leg, 'paymentId' | 'role' | 'amountKobo' | 'refusals'>,
 ) {
@@ -45,8 +41,8 @@ export async function queueOwedLeg(
     tries: 0,
     nextTryAt: after(tx.clock.now(), waitMs),
   };
-  await reserve(tx, leg.fromAccountId, leg.amountKobo, { forced: true });
-  await insertLegs(tx, { legsJson: JSON.stringify([leg]) });
+  reserve(tx, leg.fromAccountId, leg.amountKobo, { forced: true });
+  insertLegs.defer(tx, { legsJson: JSON.stringify([leg]) });
   wake(tx, SEND_LEGS, leg.nextTryAt);
   return leg.reference;
 }

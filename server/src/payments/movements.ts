@@ -33,7 +33,7 @@ export const charge: Purpose = {
   load: async () => null,
   async settle(tx, payment) {
     const isOnPot = !payment.fromUserId && payment.fromAccountId !== PLATFORM;
-    if (isOnPot) await refillPot(tx, payment.fromAccountId, payment);
+    if (isOnPot) refillPot(tx, payment.fromAccountId, payment);
     await notify(tx, partiesOf(payment), {
       title: `The bank charged you ${formatNaira(payment.amountKobo)}`,
       body: payment.description,
@@ -113,7 +113,7 @@ async function bookPartnerMovement(
   const draft = await describe(ctx, movement, accountId);
   try {
     await transaction(ctx, async (tx) => {
-      await recordPayment(tx, purpose, draft, { forced: true, providerRef });
+      recordPayment(tx, purpose, draft, { forced: true, providerRef });
       await settleLeg(tx, () => purpose, providerRef, status);
     });
   } catch (error) {

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, notExists, sql } from 'drizzle-orm';
 import { checkPin } from '../accounts/pin';
 import type { Context } from '../platform/context';
 import { statement, transaction, violatesUnique } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import { wake } from '../platform/sweeps';
+import { wallets } from '../wallets/tables';
 import { claim } from './claim';
 import { SEND_LEGS } from './legs';
 import { requireWallet } from './payer';
@@ -24,11 +25,22 @@ interface PayRequest extends Asking {
   note?: string;
 }
 
-const selectByKey = statement((db) =>
+const hasScopedKey = eq(payments.scopedKey, sql.placeholder('scopedKey'));
+
+const selectByKey = statement((db) => db.select().from(payments).where(hasScopedKey));
+
+/** Returns a row in the usual case: the payer's wallet is open, and `scopedKey` is new. */
+const selectPayerOfNewPayment = statement((db) =>
   db
-    .select()
-    .from(payments)
-    .where(eq(payments.scopedKey, sql.placeholder('scopedKey'))),
+    .select({ userId: wallets.userId })
+    .from(wallets)
+    .where(
+      and(
+        eq(wallets.userId, sql.placeholder('payerId')),
+        isNotNull(wallets.accountNumber),
+        notExists(db.select().from(payments).where(hasScopedKey)),
+      ),
+    ),
 );
 
 function identify(
@@ -63,12 +75,15 @@ export async function pay(
   request: PayRequest,
 ): Promise<PaymentRow> {
   const identity = identify(purpose, request);
-  const earlier = await findEarlier(ctx, identity);
-  if (earlier) return earlier;
+  const [payer] = await selectPayerOfNewPayment(ctx, { payerId: request.payerId, ...identity });
+  if (!payer) {
+    const earlier = await findEarlier(ctx, identity);
+    if (earlier) return earlier;
+    await requireWallet(ctx, request.payerId);
+  }
 
   let claimed;
   try {
-    await requireWallet(ctx, request.payerId);
     await checkPin(ctx, request.payerId, request.pin, request.idempotencyKey);
     if (!(await ctx.partner.isAvailable())) throw new Refusal('service_unavailable', BANK_IS_DOWN);
     const resolved = await resolveRecipient(ctx, purpose, { ...request, ...identity });

@@ -1,35 +1,41 @@
-import { formatNaira, lagosDay, startOfLagosDay, TIER_LIMITS } from '@zagaye/contract';
+import { formatNaira, lagosDay, startOfLagosDay, type Tier, TIER_LIMITS } from '@zagaye/contract';
 import { and, eq, gte, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { statement } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import { readWallet, type WalletState } from '../wallets/read';
+import { wallets } from '../wallets/tables';
 import { debitOf } from './present';
 import type { Terms } from './purpose';
 import { payments } from './tables';
 
-const sumSentSince = statement((db) =>
-  db
+const sumSentSince = statement((db) => {
+  const accountId = db
+    .select({ accountId: wallets.accountId })
+    .from(wallets)
+    .where(eq(wallets.userId, sql.placeholder('userId')));
+  return db
     .select({ kobo: sql`coalesce(sum(${payments.amountKobo}), 0)`.mapWith(Number) })
     .from(payments)
     .where(
       and(
-        eq(payments.fromAccountId, sql.placeholder('accountId')),
+        eq(payments.fromAccountId, accountId),
         gte(payments.createdAt, sql.placeholder('since')),
         sql`${payments.startedBy} = 'user' and ${payments.state} in ('processing', 'succeeded')`,
         isNull(payments.refundOf),
       ),
-    ),
-);
+    );
+});
 
-/** What is left of the Lagos day's limit. Payments in flight count against it. */
-export async function leftTodayKobo(ctx: Context, { accountId, tier }: WalletState) {
-  const [sent] = await sumSentSince(ctx, {
-    accountId,
-    since: startOfLagosDay(lagosDay(ctx.clock.now())),
-  });
-  return Math.max(0, TIER_LIMITS[tier].dailyKobo - sent!.kobo);
+/** What counts against the Lagos day's limit, including payments in flight. */
+export async function sumSentTodayKobo(ctx: Context, userId: string) {
+  const since = startOfLagosDay(lagosDay(ctx.clock.now()));
+  const [sent] = await sumSentSince(ctx, { userId, since });
+  return sent!.kobo;
 }
+
+export const getLeftTodayKobo = (tier: Tier, sentTodayKobo: number) =>
+  Math.max(0, TIER_LIMITS[tier].dailyKobo - sentTodayKobo);
 
 /** Only a verified user may ask for a price, which shows the receiver's legal name. */
 export async function requireWallet(ctx: Context, userId: string): Promise<WalletState> {
@@ -44,8 +50,8 @@ export async function requireWallet(ctx: Context, userId: string): Promise<Walle
   return wallet;
 }
 
-async function breachedLimit(ctx: Context, payer: WalletState, amountKobo: number) {
-  const { perPaymentKobo, dailyKobo } = TIER_LIMITS[payer.tier];
+function findBreachedLimit(tier: Tier, sentTodayKobo: number, amountKobo: number) {
+  const { perPaymentKobo, dailyKobo } = TIER_LIMITS[tier];
   if (amountKobo > perPaymentKobo) {
     return new Refusal(
       'limit_exceeded',
@@ -53,7 +59,7 @@ async function breachedLimit(ctx: Context, payer: WalletState, amountKobo: numbe
       { limitKobo: perPaymentKobo },
     );
   }
-  const leftKobo = await leftTodayKobo(ctx, payer);
+  const leftKobo = getLeftTodayKobo(tier, sentTodayKobo);
   if (amountKobo <= leftKobo) return null;
   return new Refusal(
     'limit_exceeded',
@@ -63,11 +69,12 @@ async function breachedLimit(ctx: Context, payer: WalletState, amountKobo: numbe
 }
 
 /** The first thing on the payer's own side that stops this payment. */
-export async function payerObstacle(
+export function findPayerObstacle(
   ctx: Context,
   payer: WalletState,
+  sentTodayKobo: number,
   terms: Terms,
-): Promise<Refusal | null> {
+): Refusal | null {
   if (payer.frozen)
     return new Refusal('wallet_frozen', "Your wallet is frozen, so it can't send money.");
 
@@ -77,7 +84,9 @@ export async function payerObstacle(
     });
   }
 
-  const breach = terms.refundOf ? null : await breachedLimit(ctx, payer, terms.amountKobo);
+  const breach = terms.refundOf
+    ? null
+    : findBreachedLimit(payer.tier, sentTodayKobo, terms.amountKobo);
   if (breach) return breach;
 
   if (debitOf(terms) <= payer.balanceKobo) return null;

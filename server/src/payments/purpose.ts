@@ -34,7 +34,7 @@ export interface Purpose<Recipient extends PaymentRecipient = PaymentRecipient, 
   name: string;
   shownAs: PaymentPurpose;
   /** Reads the subject; with `lock`, `for('no key update')`. It is the first lock taken. */
-  load(ctx: Context, recipient: Recipient, lock: boolean): Promise<Subject>;
+  load(ctx: Context, recipient: Recipient, lock: boolean, payerId: string | null): Promise<Subject>;
   /** The money arrived. */
   settle?(tx: Tx, payment: PaymentRow, subject: Subject): Promise<void>;
   /** No money moved: give back what `reserve` took. */

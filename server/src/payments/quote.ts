@@ -1,6 +1,6 @@
 import { type PaymentRecipient, type Quote, splitAtCap } from '@zagaye/contract';
 import type { Context } from '../platform/context';
-import { payerObstacle, requireWallet } from './payer';
+import { findPayerObstacle, requireWallet, sumSentTodayKobo } from './payer';
 import { debitOf, netOf } from './present';
 import type { PayablePurpose } from './purpose';
 import { findReceiver, tellReceiverAndRethrow } from './receiver';
@@ -30,7 +30,7 @@ export async function readTerms(
   { payerId, recipient, amountKobo }: Asking<PaymentRecipient>,
   lock: boolean,
 ) {
-  const subject = await purpose.load(ctx, recipient, lock);
+  const subject = await purpose.load(ctx, recipient, lock, payerId);
   const terms = await purpose.quote(ctx, { payerId, recipient, subject, amountKobo });
   return { subject, terms, receiver: await findReceiver(ctx, terms) };
 }
@@ -42,6 +42,7 @@ export async function quote(ctx: Context, purpose: AnyPayable, asking: Asking): 
   const { terms, receiver } = await readTerms(ctx, purpose, request, false).catch((error) =>
     tellReceiverAndRethrow(ctx, error),
   );
+  const sentTodayKobo = await sumSentTodayKobo(ctx, payer.userId);
   return {
     amountKobo: terms.amountKobo,
     feeKobo: terms.feeKobo,
@@ -53,6 +54,6 @@ export async function quote(ctx: Context, purpose: AnyPayable, asking: Asking): 
     detail: terms.detail ?? null,
     balanceAfterKobo: splitAtCap(payer.balanceKobo + payer.heldKobo - debitOf(terms), payer.tier)
       .balanceKobo,
-    obstacle: (await payerObstacle(ctx, payer, terms))?.body ?? null,
+    obstacle: findPayerObstacle(ctx, payer, sentTodayKobo, terms)?.body ?? null,
   };
 }

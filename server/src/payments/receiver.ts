@@ -1,5 +1,6 @@
 import { formatNaira, lagosDay, TIER_LIMITS } from '@zagaye/contract';
 import { and, eq, sql } from 'drizzle-orm';
+import type { UserRow } from '../accounts/tables';
 import { notify } from '../notifications/notify';
 import type { Context, Tx } from '../platform/context';
 import { statement } from '../platform/database';
@@ -82,11 +83,12 @@ export async function refuseIfOverCap(tx: Tx, wallet: WalletState) {
 }
 
 /** After a credit: tells a capped wallet's owner, once a day, that it is filling up or is over. */
-export async function warnIfNearCap(tx: Tx, userId: string, totalKobo: number) {
-  const capKobo = TIER_LIMITS[1].balanceCapKobo;
-  if (totalKobo < capKobo * WARN_AT_SHARE_OF_CAP) return;
+export async function warnIfNearCap(tx: Tx, { id: userId, tier }: Pick<UserRow, 'id' | 'tier'>) {
+  // An uncapped wallet is not read, so that a busy seller's account stays locked for less time.
+  if (tier !== 1) return;
+  const capKobo = TIER_LIMITS[tier].balanceCapKobo;
   const wallet = await readWallet(tx, userId);
-  if (wallet?.tier !== 1) return;
+  if (!wallet || wallet.balanceKobo < capKobo * WARN_AT_SHARE_OF_CAP) return;
 
   const isOver = wallet.heldKobo > 0;
   const limit = `Your balance limit is ${formatNaira(capKobo)}.`;

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { after, SECOND_MS } from '@zagaye/contract';
-import { getTableColumns } from 'drizzle-orm';
 import { buildBalanceUpdate } from '../ledger/book';
 import type { Tx } from '../platform/context';
 import { placeholders, statement } from '../platform/database';
@@ -8,7 +7,7 @@ import { newReference } from '../platform/reference';
 import { buildLegsInsert, feeRoute } from './legs';
 import { debitOf } from './present';
 import type { Purpose } from './purpose';
-import { selectPartnerRefs } from './send';
+import { selectPartnerRefs, type SendableLeg } from './send';
 import { type Leg, type PaymentRow, payments } from './tables';
 
 /** Longer than any call to the partner, so recovery leaves a leg alone while its request waits. */
@@ -19,18 +18,6 @@ export type Draft = Omit<
   'purpose' | 'handler' | 'state' | 'providerRef' | 'createdAt'
 >;
 
-const UNSET = {
-  fingerprint: null,
-  slot: null,
-  fromUserId: null,
-  toUserId: null,
-  refundOf: null,
-  correctionOf: null,
-  conversationId: null,
-  note: null,
-};
-
-// One round trip, because the caller holds the locks of the wallets and of the purpose's row.
 const insertPayment = statement((db) =>
   db
     .with(
@@ -46,13 +33,11 @@ const insertPayment = statement((db) =>
       ...placeholders('amountKobo', 'feeKobo', 'refundOf', 'correctionOf', 'providerRef'),
       ...placeholders('recipient', 'conversationId', 'description', 'note', 'createdAt'),
     })
-    .returning({ ...getTableColumns(payments), ...selectPartnerRefs(payments) }),
+    .returning(selectPartnerRefs(payments)),
 );
 
 /** Returns the main leg, followed by the fee leg if there is one. */
-function createLegs(
-  payment: Draft & Pick<PaymentRow, 'id' | 'providerRef' | 'refundOf' | 'createdAt'>,
-): [Leg, ...Leg[]] {
+function createLegs(payment: PaymentRow): [Leg, ...Leg[]] {
   const sentByCaller = payment.startedBy !== 'server';
   const main: Leg = {
     reference: payment.providerRef,
@@ -82,34 +67,63 @@ function createLegs(
   return [main, fee];
 }
 
+const createPayment = (
+  purpose: Purpose,
+  draft: Draft,
+  providerRef: string,
+  createdAt: Date,
+): PaymentRow => ({
+  id: randomUUID(),
+  purpose: purpose.shownAs,
+  handler: purpose.name,
+  startedBy: draft.startedBy,
+  state: 'processing',
+  scopedKey: draft.scopedKey,
+  fingerprint: draft.fingerprint ?? null,
+  slot: draft.slot ?? null,
+  fromUserId: draft.fromUserId ?? null,
+  toUserId: draft.toUserId ?? null,
+  fromAccountId: draft.fromAccountId,
+  toAccountId: draft.toAccountId,
+  amountKobo: draft.amountKobo,
+  feeKobo: draft.feeKobo,
+  refundOf: draft.refundOf ?? null,
+  correctionOf: draft.correctionOf ?? null,
+  providerRef,
+  recipient: draft.recipient,
+  conversationId: draft.conversationId ?? null,
+  fromLabel: draft.fromLabel,
+  toLabel: draft.toLabel,
+  senderName: draft.senderName,
+  recipientName: draft.recipientName,
+  description: draft.description,
+  note: draft.note ?? null,
+  createdAt,
+  settledAt: null,
+  reversedAt: null,
+});
+
 /**
  * Inserts a payment with its legs and reserves its money. `forced` is for money that is owed or
- * already gone, where a short account gets a receivable.
+ * already gone, where a short account gets a receivable. `main` can be sent once `tx` has committed.
  */
-export async function recordPayment(
+export function recordPayment(
   tx: Tx,
   purpose: Purpose,
   draft: Draft,
   { forced = false, providerRef = newReference() } = {},
 ) {
+  const payment = createPayment(purpose, draft, providerRef, tx.clock.now());
+  const legs = createLegs(payment);
+  const main: SendableLeg = { fromPartnerRef: null, toPartnerRef: null, ...legs[0] };
   const values = {
-    ...UNSET,
-    ...draft,
-    id: randomUUID(),
-    providerRef,
-    purpose: purpose.shownAs,
-    handler: purpose.name,
-    createdAt: tx.clock.now(),
-  };
-  const legs = createLegs(values);
-  const [inserted] = await insertPayment(tx, {
-    ...values,
     legsJson: JSON.stringify(legs),
-    accountId: values.fromAccountId,
+    accountId: payment.fromAccountId,
     netChangeKobo: 0,
-    reservedChangeKobo: debitOf(values),
+    reservedChangeKobo: debitOf(payment),
     forced,
-  });
-  const { fromPartnerRef, toPartnerRef, ...payment } = inserted!;
-  return { payment, main: { ...legs[0], fromPartnerRef, toPartnerRef } };
+    ...payment,
+  };
+  insertPayment.defer(tx, values, ([partnerRefs]) => Object.assign(main, partnerRefs));
+  return { payment, main };
 }

@@ -6,8 +6,8 @@ import { startDraft } from './start';
 import type { PaymentRow } from './tables';
 
 /** A pot must give out exactly what went in, so the platform makes good what the partner takes. */
-export async function refillPot(tx: Tx, potId: string, loss: PaymentRow) {
-  await startDraft(tx, refill, {
+export function refillPot(tx: Tx, potId: string, loss: PaymentRow) {
+  startDraft(tx, refill, {
     scopedKey: scopeKey('refill', loss.id),
     fromAccountId: PLATFORM,
     fromLabel: 'Zagaye',
@@ -26,5 +26,5 @@ export const refill: Purpose = {
   name: 'pot_refill',
   shownAs: 'funding',
   load: async () => null,
-  reverse: (tx, payment) => refillPot(tx, payment.toAccountId, payment),
+  reverse: async (tx, payment) => refillPot(tx, payment.toAccountId, payment),
 };

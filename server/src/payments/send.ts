@@ -6,6 +6,8 @@ import type { Context } from '../platform/context';
 import type { TransferStatus } from '../ports/partner';
 import type { Leg, PaymentRow } from './tables';
 
+export type SendableLeg = Leg & Record<'fromPartnerRef' | 'toPartnerRef', string | null>;
+
 const selectPartnerRef = (accountId: Column) =>
   sql<string | null>`(select partner_ref from ${ledgerAccounts} where id = ${accountId})`;
 
@@ -18,7 +20,7 @@ export const selectPartnerRefs = (table: Record<'fromAccountId' | 'toAccountId',
 /** Asks the partner to carry out a leg. Call it with no transaction open. */
 export async function sendLeg(
   ctx: Context,
-  leg: Leg & Record<'fromPartnerRef' | 'toPartnerRef', string | null>,
+  leg: SendableLeg,
   payment: Pick<PaymentRow, 'recipient' | 'description'>,
 ): Promise<TransferStatus> {
   const { platformAccountRef } = ctx.partner;

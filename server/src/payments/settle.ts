@@ -1,5 +1,6 @@
 import { formatNaira } from '@zagaye/contract';
 import { eq, sql } from 'drizzle-orm';
+import { type UserRow, users } from '../accounts/tables';
 import { post, postReversal, unreserve } from '../ledger/book';
 import { freeKobo } from '../ledger/pots';
 import { notify } from '../notifications/notify';
@@ -22,15 +23,18 @@ interface Settling {
   payment: PaymentRow;
   leg: Leg;
   subject: unknown;
+  /** Null unless the payment is to a user. */
+  receiver: Pick<UserRow, 'id' | 'tier'> | null;
 }
 
 const lockLeg = statement((db) =>
   db
-    .select({ leg: legs, payment: payments })
+    .select({ leg: legs, payment: payments, receiver: { id: users.id, tier: users.tier } })
     .from(legs)
     .innerJoin(payments, eq(payments.id, legs.paymentId))
+    .leftJoin(users, eq(users.id, payments.toUserId))
     .where(eq(legs.reference, sql.placeholder('reference')))
-    .for('no key update'),
+    .for('no key update', { of: [legs, payments] }),
 );
 
 const saveLegState = statement((db) =>
@@ -52,27 +56,27 @@ const savePayment = statement((db) =>
     .where(eq(payments.id, sql.placeholder('id'))),
 );
 
-async function change(
+function change(
   tx: Tx,
   payment: PaymentRow,
   changes: Partial<Pick<PaymentRow, 'state' | 'providerRef' | 'settledAt' | 'reversedAt'>>,
 ) {
   const changed = { ...payment, ...changes };
-  await savePayment(tx, changed);
+  savePayment.defer(tx, changed);
   announce(tx, changed);
   return changed;
 }
 
 async function succeed(tx: Tx, { purpose, leg, subject, ...given }: Settling) {
-  const payment = await change(tx, given.payment, {
+  const payment = change(tx, given.payment, {
     state: 'succeeded',
     settledAt: tx.clock.now(),
   });
-  await sendFee(tx, payment);
-  const receiverHasKobo = await post(tx, leg);
-  if (await returnsAReversal(tx, payment)) await takeBack(tx, payment);
+  sendFee(tx, payment);
+  post(tx, leg);
+  if (await returnsAReversal(tx, payment)) takeBack(tx, payment);
   await purpose.settle?.(tx, payment, subject);
-  if (payment.toUserId) await warnIfNearCap(tx, payment.toUserId, receiverHasKobo);
+  if (given.receiver) await warnIfNearCap(tx, given.receiver);
   return payment;
 }
 
@@ -85,18 +89,18 @@ async function isStillOwed(tx: Tx, { purpose, payment }: Settling) {
 
 async function fail(tx: Tx, settling: Settling) {
   const { purpose, leg, subject } = settling;
-  await unreserve(tx, leg);
+  unreserve(tx, leg);
 
   if (await isStillOwed(tx, settling)) {
-    const providerRef = await queueOwedLeg(tx, { ...leg, refusals: leg.refusals + 1 });
-    const payment = await change(tx, settling.payment, { providerRef });
+    const providerRef = queueOwedLeg(tx, { ...leg, refusals: leg.refusals + 1 });
+    const payment = change(tx, settling.payment, { providerRef });
     await purpose.delay?.(tx, payment, subject);
     return payment;
   }
 
   // A reversal can be the first that we hear of a transfer. It nets to nothing, like a failure.
   const now = tx.clock.now();
-  const payment = await change(
+  const payment = change(
     tx,
     settling.payment,
     leg.state === 'reversed' ? { state: 'reversed', reversedAt: now } : { state: 'failed' },
@@ -116,11 +120,11 @@ async function fail(tx: Tx, settling: Settling) {
 }
 
 async function reverse(tx: Tx, { purpose, leg, subject, ...given }: Settling) {
-  const payment = await change(tx, given.payment, {
+  const payment = change(tx, given.payment, {
     state: 'reversed',
     reversedAt: tx.clock.now(),
   });
-  await postReversal(tx, leg);
+  postReversal(tx, leg);
   await realignFee(tx, payment, leg);
   await correctDoubleReturn(tx, payment);
   await purpose.reverse?.(tx, payment, subject);
@@ -155,7 +159,7 @@ export async function settleLeg(
   return transaction(ctx, async (tx): Promise<PaymentRow | undefined> => {
     const [found] = await lockLeg(tx, { reference });
     if (!found) return undefined;
-    const { payment } = found;
+    const { payment, receiver } = found;
     const step = `${found.leg.state}:${status}`;
     // Its reservation is gone and it may have been paid again, so only a person can put it right.
     if (step === 'failed:succeeded') throw new Error(`${reference} was paid after it had failed`);
@@ -163,10 +167,10 @@ export async function settleLeg(
 
     const transition = TRANSITIONS[step as keyof typeof TRANSITIONS];
     const leg = { ...found.leg, state: status };
-    await saveLegState(tx, leg);
+    saveLegState.defer(tx, leg);
 
     if (leg.role === 'fee') {
-      await transition.fee(tx, leg);
+      transition.fee(tx, leg);
       await realignFee(tx, payment, leg);
       // A fee given back changes a balance after its payment has ended.
       if (payment.refundOf || payment.state === 'reversed') announce(tx, payment);
@@ -174,7 +178,7 @@ export async function settleLeg(
     }
 
     const purpose = purposeNamed(payment.handler);
-    const subject = await purpose.load(tx, payment.recipient, true);
-    return transition.main(tx, { purpose, payment, leg, subject });
+    const subject = await purpose.load(tx, payment.recipient, true, payment.fromUserId);
+    return transition.main(tx, { purpose, payment, leg, subject, receiver });
   });
 }

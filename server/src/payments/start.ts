@@ -19,13 +19,13 @@ interface Payout {
   refundOf?: string;
 }
 
-export async function startDraft(
+export function startDraft(
   tx: Tx,
   purpose: Purpose,
   draft: Omit<Draft, 'startedBy'>,
   options?: { forced: boolean },
 ) {
-  const { payment } = await recordPayment(tx, purpose, { ...draft, startedBy: 'server' }, options);
+  const { payment } = recordPayment(tx, purpose, { ...draft, startedBy: 'server' }, options);
   announce(tx, payment);
   wake(tx, SEND_LEGS);
   return payment;

@@ -82,7 +82,7 @@ export const payments = pgTable(
       .where(sql`${payment.correctionOf} is not null`),
   ],
 );
-export type PaymentRow = typeof payments.$inferSelect;
+export type PaymentRow = Omit<typeof payments.$inferSelect, 'serial'>;
 
 /** One transfer at the partner. While it is waiting or sending, its amount is reserved. */
 export const legs = pgTable(

@@ -1,7 +1,7 @@
 import { TIER_LIMITS, type Wallet } from '@zagaye/contract';
 import type { Context } from '../platform/context';
 import { readWallet } from '../wallets/read';
-import { leftTodayKobo } from './payer';
+import { getLeftTodayKobo, sumSentTodayKobo } from './payer';
 
 export async function presentWallet(ctx: Context, userId: string): Promise<Wallet> {
   const wallet = await readWallet(ctx, userId);
@@ -17,7 +17,10 @@ export async function presentWallet(ctx: Context, userId: string): Promise<Walle
     heldKobo: wallet?.heldKobo ?? 0,
     owedKobo: wallet?.receivableKobo ?? 0,
     tier,
-    limits: { ...TIER_LIMITS[tier], leftTodayKobo: wallet ? await leftTodayKobo(ctx, wallet) : 0 },
+    limits: {
+      ...TIER_LIMITS[tier],
+      leftTodayKobo: wallet ? getLeftTodayKobo(tier, await sumSentTodayKobo(ctx, userId)) : 0,
+    },
     asOf: ctx.clock.now().toISOString(),
   };
 }

@@ -7,8 +7,8 @@ import type { Sweep } from './sweeps';
 export interface Area {
   endpoints: Endpoint[];
   sweeps?: Sweep[];
-  /** Joins a new socket to its channels. Attach listeners before the first `await`. */
-  onSocket?(ctx: Context, socket: UserSocket): Promise<void>;
+  /** The handler joins a new socket to its channels. Attach listeners before its first `await`. */
+  createSocketHandler?(ctx: Context): (socket: UserSocket) => Promise<void>;
   /** Hears every signed webhook. They repeat and come in any order. */
   onPartnerEvent?(ctx: Context, event: PartnerEvent): Promise<void>;
   /** Checks the area's records against the money, and describes each thing that is wrong. */

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { RateLimiterPostgres } from 'rate-limiter-flexible';
 import type { Server, Socket } from 'socket.io';
 import type { Ports } from '../ports';
+import type { HashPool } from './hash-pool';
 
 export interface Caller {
   userId: string;
@@ -27,6 +28,7 @@ export interface Context extends Ports {
   io: SocketServer;
   log: Logger;
   limiter: RateLimiterPostgres;
+  hashPool: HashPool;
   /** Keys every hash of a PIN, code, BVN or NIN. It is never in the database. */
   secret: string;
   /** Runs once the transaction has committed, or at once outside one. A failure is logged. */
@@ -40,4 +42,6 @@ export interface Context extends Ports {
 /** A context whose `db` is inside one open transaction. */
 export interface Tx extends Context {
   inTransaction: true;
+  /** Sends a statement without waiting for its result. Use `Statement.defer`. */
+  deferStatement(sendStatement: () => Promise<unknown>): void;
 }

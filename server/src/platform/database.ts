@@ -1,51 +1,14 @@
 import { type Placeholder, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import type { Logger } from 'pino';
 import type { Context, Tx } from './context';
+import { createPipeline } from './pipeline';
 
-const MIGRATION_LOCK = 0x5a616761;
 const UNIQUE_VIOLATION = '23505';
 const DEADLOCK = '40P01';
-// The default cost models a spinning disk, and has the planner scan a table to join a page of rows.
-const SET_PLANNER_COST = 'set random_page_cost = 1.1';
 
 const databaseErrorIn = (error: unknown) =>
   error instanceof Error && error.cause instanceof pg.DatabaseError ? error.cause : undefined;
-
-export function createPool(databaseUrl: string, log: Logger, max: number): pg.Pool {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max,
-    application_name: 'zagaye',
-    // Not a startup option, which a pooler such as PgBouncer would reject.
-    onConnect: (client) => client.query(SET_PLANNER_COST),
-  });
-  // Without both listeners, a dropped connection would end the process.
-  pool.on('error', () => {});
-  pool.on('connect', (client) =>
-    client.on('error', (err) => log.warn({ err }, 'lost a database connection')),
-  );
-  return pool;
-}
-
-/** Servers that start together take turns, and the later ones find nothing left to do. */
-export async function migrateDatabase(
-  pool: pg.Pool,
-  migrationsFolder: string,
-  andThen: () => Promise<void>,
-) {
-  const client = await pool.connect();
-  try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder });
-    await andThen();
-  } finally {
-    // Closing the connection gives the lock back.
-    client.release(true);
-  }
-}
 
 const handles = new WeakMap<pg.Pool | pg.PoolClient, NodePgDatabase>();
 
@@ -58,22 +21,31 @@ export function databaseOn(connection: pg.Pool | pg.PoolClient): NodePgDatabase 
 
 async function runTransaction<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
   const client = await ctx.pool.connect();
+  const pipeline = createPipeline(client);
   const effects: (() => unknown)[] = [];
+  const tx: Tx = {
+    ...ctx,
+    db: databaseOn(client),
+    afterCommit: (effect) => effects.push(effect),
+    deferStatement: pipeline.deferStatement,
+    inTransaction: true,
+  };
+
   let result: T;
   try {
-    await client.query('begin');
-    result = await work({
-      ...ctx,
-      db: databaseOn(client),
-      afterCommit: (effect) => effects.push(effect),
-      inTransaction: true,
-    });
-    await client.query('commit');
+    pipeline.deferStatement(() => client.query('begin'));
+    result = await work(tx);
+    await pipeline.commitTransaction();
   } catch (error) {
     await client.query('rollback').then(() => client.release(), client.release);
+    // A deferred statement that failed is the cause of any later error.
+    await pipeline.waitForResults();
     throw error;
   }
   client.release();
+
+  // An effect can register further effects.
+  tx.afterCommit = ctx.afterCommit;
   for (const effect of effects) ctx.afterCommit(effect);
   return result;
 }
@@ -96,18 +68,37 @@ interface Prepared<Result> {
   execute(values: Values): Promise<Result>;
 }
 
+export interface Statement<Result> {
+  (ctx: Context, values: Values): Promise<Result>;
+  /**
+   * Sends a write without waiting for its result, so that locks are not held over a round trip.
+   * Later statements see the write, and its failure fails the transaction. `onCommit` can emit
+   * events, but must not query through `tx`.
+   */
+  defer(tx: Tx, values: Values, onCommit?: (result: Result) => void): void;
+}
+
 let statementCount = 0;
 
 /** A hot query, built and planned once a connection. Its values are `sql.placeholder`s. */
 export function statement<Result>(
   build: (db: NodePgDatabase) => { prepare(name: string): Prepared<Result> },
-) {
+): Statement<Result> {
   const name = `statement_${++statementCount}`;
   const prepared = new WeakMap<NodePgDatabase, Prepared<Result>>();
-  return ({ db }: Context, values: Values) => {
+
+  function execute({ db }: Context, values: Values) {
     if (!prepared.has(db)) prepared.set(db, build(db).prepare(name));
     return prepared.get(db)!.execute(values);
-  };
+  }
+
+  function defer(tx: Tx, values: Values, onCommit?: (result: Result) => void) {
+    let result: Result;
+    tx.deferStatement(async () => (result = await execute(tx, values)));
+    if (onCommit) tx.afterCommit(() => onCommit(result));
+  }
+
+  return Object.assign(execute, { defer });
 }
 
 /** Whether a failed query broke the unique constraint or index of this name. */

@@ -1,5 +1,8 @@
-import { setImmediate as waitForImmediate } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool } from 'pg';
+
+// Only other servers wait: the relay delivers to this server's sockets at once.
+const BATCH_WINDOW_MS = 20;
 
 const NOTIFY_BATCH = {
   name: 'notify_batch',
@@ -8,15 +11,14 @@ const NOTIFY_BATCH = {
 
 /**
  * Returns a function that queues a PostgreSQL notification, and resolves when the queue is empty.
- * Notifications go out in order, and each statement carries all that were queued while the
- * previous one ran. `payload` must not contain a newline.
+ * Notifications go out in order, in batches. `payload` must not contain a newline.
  */
 export function createNotifyQueue(pool: Pool, onError: (error: unknown) => void) {
   const batches: { channel: string; payloads: Set<string> }[] = [];
   let sending: Promise<void> | undefined;
 
   async function sendBatches() {
-    await waitForImmediate();
+    await sleep(BATCH_WINDOW_MS);
     while (batches.length > 0) {
       const { channel, payloads } = batches.shift()!;
       await pool.query(NOTIFY_BATCH, [channel, [...payloads].join('\n')]).catch(onError);

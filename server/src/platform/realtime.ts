@@ -45,11 +45,12 @@ export function serveSockets(ctx: Context, areas: Area[], authenticate: Authenti
     );
   });
 
+  const handlers = areas.flatMap((area) => area.createSocketHandler?.(ctx) ?? []);
   ctx.io.on('connection', (socket) => {
     const { userId, sessionId } = socket.data;
     Promise.all([
       Promise.resolve(socket.join([userChannel(userId), sessionChannel(sessionId)])),
-      ...areas.map(async (area) => area.onSocket?.(ctx, socket)),
+      ...handlers.map((handleSocket) => handleSocket(socket)),
     ]).catch((err) => {
       // Closing the transport makes the client connect again, where a half-joined socket would miss events.
       ctx.log.warn({ err }, 'could not set a socket up');

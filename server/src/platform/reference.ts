@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 // Crockford's base 32: no letter that can be misread when a receipt is read out over the phone.
 const ALPHABET = '0123456789abcdefghjkmnpqrstvwxyz';
@@ -6,4 +6,4 @@ const LENGTH = 16;
 
 /** A new reference for a call to the partner: 80 random bits. */
 export const newReference = () =>
-  Array.from(randomBytes(LENGTH), (byte) => ALPHABET[byte % ALPHABET.length]).join('');
+  Array.from({ length: LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');

@@ -1,7 +1,7 @@
 import { formatNaira, LAGOS_ZONE } from '@zagaye/contract';
 import { and, sql } from 'drizzle-orm';
 import { orders } from '../orders/tables';
-import { type PaymentRow, payments } from '../payments/tables';
+import { payments } from '../payments/tables';
 import type { Context } from '../platform/context';
 import { type CsvRow, nairaCell } from '../platform/csv';
 import { itsOrder, type Period, takingsIn } from './period';
@@ -11,7 +11,7 @@ const BATCH = 2_000;
 const readBatch = (
   { db }: Context,
   period: Period,
-  last?: Pick<PaymentRow, 'serial' | 'settledAt'>,
+  last?: Pick<typeof payments.$inferSelect, 'serial' | 'settledAt'>,
 ) =>
   db
     .select({

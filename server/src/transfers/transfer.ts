@@ -3,7 +3,7 @@ import { findPerson, findPersonByPhone } from '../accounts/people';
 import { refuseIfBlocked } from '../chat/blocks';
 import { postCard, reviseCard } from '../chat/cards';
 import { directConversationId } from '../chat/conversations';
-import { notify } from '../notifications/notify';
+import { deferNotice } from '../notifications/notify';
 import type { PayablePurpose } from '../payments/purpose';
 import { Refusal } from '../platform/refusal';
 import { requireAmount } from './amount';
@@ -41,7 +41,7 @@ export const transfer: PayablePurpose<
   }),
 
   async reserve(tx, payment) {
-    await postCard(tx, {
+    postCard(tx, {
       conversationId: payment.conversationId!,
       senderId: payment.fromUserId!,
       kind: 'payment',
@@ -52,8 +52,8 @@ export const transfer: PayablePurpose<
 
   async settle(tx, payment) {
     const amount = formatNaira(payment.amountKobo);
-    await reviseCard(tx, payment.id, `Sent ${amount}`);
-    await notify(tx, [payment.toUserId!], {
+    reviseCard(tx, payment.id, `Sent ${amount}`);
+    deferNotice(tx, [payment.toUserId!], {
       title: `You received ${amount}`,
       body: `From ${payment.fromLabel}`,
       link: `payments/${payment.id}`,
@@ -61,10 +61,10 @@ export const transfer: PayablePurpose<
   },
 
   async release(tx, payment) {
-    await reviseCard(tx, payment.id, `Payment of ${formatNaira(payment.amountKobo)} failed`);
+    reviseCard(tx, payment.id, `Payment of ${formatNaira(payment.amountKobo)} failed`);
   },
 
   async reverse(tx, payment) {
-    await reviseCard(tx, payment.id, `Payment of ${formatNaira(payment.amountKobo)} reversed`);
+    reviseCard(tx, payment.id, `Payment of ${formatNaira(payment.amountKobo)} reversed`);
   },
 };

@@ -57,3 +57,11 @@ test('a balance that is not whole kobo is refused', async () => {
   const { partner } = await partnerAnswering(200, '{"balances":{"a":10.5}}');
   await expect(partner.readBalances(['a'])).rejects.toThrow();
 });
+
+test('a response body that never ends times out, and leaves a transfer unknown', async () => {
+  const server = await serveLocally((_request, response) => response.write('{"status":"failed"}'));
+  onTestFinished(server.close);
+  const partner = createHttpPartner({ url: server.url, ...BANK_CREDENTIALS });
+
+  expect(await partner.transfer(ORDER)).toBe('unknown');
+});

@@ -156,14 +156,14 @@ test('a card goes out only with its commit, and its summary can change', async (
     body: 'Order #1',
   } as const;
   const undone = transaction(world.ctx, async (tx) => {
-    await postLine(tx, conversationId, 'Never said');
+    postLine(tx, conversationId, 'Never said');
     throw new Error('Undone');
   });
   await expect(undone).rejects.toThrow('Undone');
 
-  await transaction(world.ctx, (tx) => postCard(tx, card));
+  await transaction(world.ctx, async (tx) => postCard(tx, card));
   expect(await hears(ada.socket, 'Order #1')).toMatchObject({ ...card, seq: 1 });
-  await transaction(world.ctx, (tx) => reviseCard(tx, card.refId, 'Order #1 paid'));
+  await transaction(world.ctx, async (tx) => reviseCard(tx, card.refId, 'Order #1 paid'));
 
   expect(await bola.socket.next('message:revised')).toEqual({
     conversationId,

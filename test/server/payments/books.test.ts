@@ -18,7 +18,7 @@ beforeAll(async () => {
 
 describe('the database itself', () => {
   it('refuses an overdraft of one kobo', async () => {
-    const overdraw = transaction(world.ctx, (tx) =>
+    const overdraw = transaction(world.ctx, async (tx) =>
       reserve(tx, wallet.accountId, naira(7_500) + 1),
     );
     await expect(overdraw).rejects.toMatchObject({ cause: { constraint: 'no_overdraft' } });

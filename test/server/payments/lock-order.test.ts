@@ -16,10 +16,10 @@ async function moveMoney(fromAccountId, toAccountId, amountKobo) {
   await transaction(world.ctx, async (tx) => {
     // The lock that a new payment's foreign key takes on its receiver.
     await tx.db.execute(`select from ledger_accounts where id = '${toAccountId}' for key share`);
-    await reserve(tx, fromAccountId, amountKobo);
+    reserve(tx, fromAccountId, amountKobo);
   });
   const move = { reference: randomUUID(), fromAccountId, toAccountId, amountKobo };
-  return transaction(world.ctx, (tx) => post(tx, move));
+  return transaction(world.ctx, async (tx) => post(tx, move));
 }
 
 it('posts concurrent credits to one account without a deadlock', async () => {

@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { withConnection } from '../../../dev/server/database';
-import { createPool } from '../../../server/src/platform/database';
+import { createPool } from '../../../server/src/platform/pool';
 import { createSweeper, wake } from '../../../server/src/platform/sweeps';
 import { useWorld } from '../../support/server';
 

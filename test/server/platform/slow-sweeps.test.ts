@@ -1,5 +1,5 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { createPool } from '../../../server/src/platform/database';
+import { createPool } from '../../../server/src/platform/pool';
 import { createSweeper } from '../../../server/src/platform/sweeps';
 import { useWorld } from '../../support/server';
 
