@@ -2,6 +2,7 @@ import type { Person } from '@zagaye/contract';
 import { and, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { statement } from '../platform/database';
+import { createLookup } from '../platform/lookup';
 import { users } from './tables';
 
 export const personColumns = {
@@ -18,7 +19,7 @@ export const isSignedUp = and(
 );
 
 const selectPersonBy = (column: typeof users.id | typeof users.phone) =>
-  statement((db) =>
+  createLookup((db) =>
     db
       .select(personColumns)
       .from(users)

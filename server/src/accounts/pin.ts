@@ -4,6 +4,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../platform/context';
 import { statement, transaction } from '../platform/database';
 import { keyedHash } from '../platform/keyed-hash';
+import { createLookup } from '../platform/lookup';
 import { Refusal } from '../platform/refusal';
 import { lockUser, updateUser } from './me';
 import { endOtherSessions } from './sessions';
@@ -23,7 +24,7 @@ const whileUnlocked = and(
   sql`(${isNull(users.pinLockedUntil)} or ${users.pinLockedUntil} <= ${sql.placeholder('now')})`,
 );
 
-const selectPin = statement((db) =>
+const selectPin = createLookup((db) =>
   db
     .select({
       hash: users.pinHash,

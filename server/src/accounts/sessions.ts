@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { after, DAY_MS, type ServerEvents, SESSION_IDLE_DAYS } from '@zagaye/contract';
 import { and, eq, isNull, lt, ne, type SQL, sql } from 'drizzle-orm';
 import type { Authenticate, Caller, Context, Tx, UserSocket } from '../platform/context';
-import { statement } from '../platform/database';
+import { createLookup } from '../platform/lookup';
 import { emitTo, sessionChannel } from '../platform/realtime';
 import { Refusal } from '../platform/refusal';
 import type { Sweep } from '../platform/sweeps';
@@ -28,7 +28,7 @@ const TOKEN_BYTES = 32;
 // A token is too random to guess, so its hash needs neither a key nor slowness.
 const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
 
-const selectSession = statement((db) =>
+const selectSession = createLookup((db) =>
   db
     .select()
     .from(sessions)

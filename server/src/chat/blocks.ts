@@ -3,7 +3,7 @@ import { and, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import { findPerson, personColumns } from '../accounts/people';
 import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
-import { statement } from '../platform/database';
+import { createLookup } from '../platform/lookup';
 import { olderThan, toPage } from '../platform/paging';
 import { notFound, Refusal } from '../platform/refusal';
 import { blocks } from './tables';
@@ -12,7 +12,7 @@ import { blocks } from './tables';
 export const blockBetween = (one: SQLWrapper, other: SQLWrapper) =>
   sql`(${blocks.blockerId}, ${blocks.blockedId}) in ((${one}, ${other}), (${other}, ${one}))`;
 
-const findBlocks = statement((db) =>
+const findBlocks = createLookup((db) =>
   db
     .select({ blockerId: blocks.blockerId })
     .from(blocks)

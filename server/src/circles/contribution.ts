@@ -6,7 +6,7 @@ import { ledgerAccounts } from '../ledger/tables';
 import type { PayablePurpose } from '../payments/purpose';
 import type { PaymentRow } from '../payments/tables';
 import type { Tx } from '../platform/context';
-import { statement } from '../platform/database';
+import { createLookup } from '../platform/lookup';
 import { given, inRound } from './access';
 import { changeCell } from './announce';
 import { unpaidState } from './cells';
@@ -15,7 +15,7 @@ import { emptyPot, type RoundRef } from './pot';
 import { releaseRound } from './release';
 import { type CellRow, circleRounds } from './tables';
 
-const selectLinkedPot = statement((db) =>
+const selectLinkedPot = createLookup((db) =>
   db
     .select({ id: ledgerAccounts.id })
     .from(circleRounds)

@@ -15,6 +15,7 @@ import { directConversationId, selectDirectConversation } from '../chat/conversa
 import { blocks } from '../chat/tables';
 import type { Context, Tx } from '../platform/context';
 import { placeholders, statement, transaction, violatesUnique } from '../platform/database';
+import { createLookup } from '../platform/lookup';
 import { notFound, Refusal } from '../platform/refusal';
 import { items, shops } from '../shops/tables';
 import { announceOrder, nullable, previewOf, priceOf } from './change';
@@ -29,7 +30,7 @@ const hasKey = eq(orders.scopedKey, given('key'));
 
 const findByKey = statement((db) => selectOrders(db).where(hasKey));
 
-const findParties = statement((db) =>
+const findParties = createLookup((db) =>
   db
     .select({
       shopId: shops.id,

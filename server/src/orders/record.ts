@@ -4,6 +4,7 @@ import { personColumns } from '../accounts/people';
 import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { statement } from '../platform/database';
+import { createLookup } from '../platform/lookup';
 import { notFound } from '../platform/refusal';
 import { shops } from '../shops/tables';
 import { orders } from './tables';
@@ -28,7 +29,7 @@ export const selectOrders = (db: Context['db']) =>
     .innerJoin(shops, eq(shops.id, orders.shopId));
 
 const withId = (db: Context['db']) => selectOrders(db).where(eq(orders.id, sql.placeholder('id')));
-const read = statement(withId);
+const read = createLookup(withId);
 const readLocked = statement((db) => withId(db).for('no key update', { of: orders }));
 
 export async function loadOrder(ctx: Context, id: string, lock: boolean): Promise<OrderRecord> {

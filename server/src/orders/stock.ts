@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context, Tx } from '../platform/context';
 import { statement } from '../platform/database';
+import { createLookup } from '../platform/lookup';
 import { outOfStock, takeStock } from '../shops/stock';
 import { items } from '../shops/tables';
 
@@ -39,7 +40,7 @@ const selectItems = (db: Context['db']) =>
         eq(items.shopId, sql.placeholder('shopId')),
       ),
     );
-const readItems = statement(selectItems);
+const readItems = createLookup(selectItems);
 const lockItems = statement((db) => selectItems(db).orderBy(items.id).for('no key update'));
 
 /** Those of the basket's items that belong to its shop, by id. */

@@ -3,6 +3,7 @@ import { and, eq, isNotNull, notExists, sql } from 'drizzle-orm';
 import { checkPin } from '../accounts/pin';
 import type { Context } from '../platform/context';
 import { statement, transaction, violatesUnique } from '../platform/database';
+import { createLookup } from '../platform/lookup';
 import { Refusal } from '../platform/refusal';
 import { wake } from '../platform/sweeps';
 import { wallets } from '../wallets/tables';
@@ -30,7 +31,7 @@ const hasScopedKey = eq(payments.scopedKey, sql.placeholder('scopedKey'));
 const selectByKey = statement((db) => db.select().from(payments).where(hasScopedKey));
 
 /** Returns a row in the usual case: the payer's wallet is open, and `scopedKey` is new. */
-const selectPayerOfNewPayment = statement((db) =>
+const selectPayerOfNewPayment = createLookup((db) =>
   db
     .select({ userId: wallets.userId })
     .from(wallets)

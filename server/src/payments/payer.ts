@@ -1,7 +1,7 @@
 import { formatNaira, lagosDay, startOfLagosDay, type Tier, TIER_LIMITS } from '@zagaye/contract';
 import { and, eq, gte, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import { statement } from '../platform/database';
+import { createLookup } from '../platform/lookup';
 import { Refusal } from '../platform/refusal';
 import { readWallet, type WalletState } from '../wallets/read';
 import { wallets } from '../wallets/tables';
@@ -9,7 +9,7 @@ import { debitOf } from './present';
 import type { Terms } from './purpose';
 import { payments } from './tables';
 
-const sumSentSince = statement((db) => {
+const sumSentSince = createLookup((db) => {
   const accountId = db
     .select({ accountId: wallets.accountId })
     .from(wallets)

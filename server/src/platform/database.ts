@@ -63,13 +63,17 @@ export async function transaction<T>(ctx: Context | Tx, work: (tx: Tx) => Promis
   }
 }
 
-type Values = Record<string, unknown>;
+export type Values = Record<string, unknown>;
 interface Prepared<Result> {
   execute(values: Values): Promise<Result>;
 }
 
+export type BuildStatement<Result> = (db: NodePgDatabase) => {
+  prepare(name: string): Prepared<Result>;
+};
+
 export interface Statement<Result> {
-  (ctx: Context, values: Values): Promise<Result>;
+  (ctx: Pick<Context, 'db'>, values: Values): Promise<Result>;
   /**
    * Sends a write without waiting for its result, so that locks are not held over a round trip.
    * Later statements see the write, and its failure fails the transaction. `onCommit` can emit
@@ -81,13 +85,11 @@ export interface Statement<Result> {
 let statementCount = 0;
 
 /** A hot query, built and planned once a connection. Its values are `sql.placeholder`s. */
-export function statement<Result>(
-  build: (db: NodePgDatabase) => { prepare(name: string): Prepared<Result> },
-): Statement<Result> {
+export function statement<Result>(build: BuildStatement<Result>): Statement<Result> {
   const name = `statement_${++statementCount}`;
   const prepared = new WeakMap<NodePgDatabase, Prepared<Result>>();
 
-  function execute({ db }: Context, values: Values) {
+  function execute({ db }: Pick<Context, 'db'>, values: Values) {
     if (!prepared.has(db)) prepared.set(db, build(db).prepare(name));
     return prepared.get(db)!.execute(values);
   }

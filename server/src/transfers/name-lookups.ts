@@ -2,7 +2,7 @@ import { LIMITS } from '@zagaye/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { type Allowance, spendAllowance } from '../platform/allowance';
 import type { Context, Tx } from '../platform/context';
-import { statement } from '../platform/database';
+import { createLookup } from '../platform/lookup';
 import { knownRecipients } from './tables';
 
 const NEW_RECIPIENTS: Allowance = {
@@ -12,7 +12,7 @@ const NEW_RECIPIENTS: Allowance = {
   message: `You can look up ${LIMITS.newRecipientsPerDay} new recipients a day. Try again tomorrow.`,
 };
 
-const selectKnown = statement((db) =>
+const selectKnown = createLookup((db) =>
   db
     .select()
     .from(knownRecipients)

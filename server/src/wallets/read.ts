@@ -4,6 +4,7 @@ import { users } from '../accounts/tables';
 import { ledgerAccounts } from '../ledger/tables';
 import type { Context, Tx } from '../platform/context';
 import { statement } from '../platform/database';
+import { createLookup } from '../platform/lookup';
 import { formerOwners, wallets } from './tables';
 
 const selectWallets = (db: Context['db']) =>
@@ -35,7 +36,7 @@ function withStanding(row: Awaited<ReturnType<typeof selectWallets>>[number]) {
 
 export type WalletState = ReturnType<typeof withStanding>;
 
-const byUser = statement((db) =>
+const byUser = createLookup((db) =>
   selectWallets(db).where(eq(wallets.userId, sql.placeholder('userId'))),
 );
 
