@@ -2,13 +2,11 @@ import { execSync } from 'node:child_process';
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
-import { dependencies as contractDependencies } from '../contract/package.json';
 import { engines } from '../package.json';
-import { dependencies as serverDependencies, name, version } from './package.json';
+import { bundleOptions, dependencies } from './bundle-options';
+import { name, version } from './package.json';
 
 const ENTRIES = ['main.ts', 'operator.ts', 'hash-worker.ts'];
-// The contract is bundled, so the build installs its dependencies too.
-const dependencies = { ...contractDependencies, ...serverDependencies };
 const root = path.join(__dirname, '..');
 const outdir = path.join(root, 'dist');
 
@@ -18,13 +16,10 @@ const writeJson = (file: string, value: object) =>
 rmSync(outdir, { recursive: true, force: true });
 
 buildSync({
+  ...bundleOptions,
   absWorkingDir: root,
   entryPoints: ENTRIES.map((entry) => path.join(__dirname, entry)),
   outdir,
-  bundle: true,
-  external: Object.keys(dependencies),
-  platform: 'node',
-  target: 'node20',
   sourcemap: true,
   sourcesContent: false,
 });

@@ -55,6 +55,8 @@ function mirrorPayment(tx: Tx, payment: PaymentRow, { circle, round }: PayableRo
 export const contribution: PayablePurpose<RoundRef, PayableRound> = {
   name: 'ajo_contribution',
   shownAs: 'ajo_contribution',
+  paysIntoPot: true,
+  getQueueKey: ({ circleId }) => circleId,
   load: (ctx, ref, lock, payerId) => loadPayableRound(ctx, ref, lock, payerId!),
 
   async resolve(ctx, payerId, ref) {

@@ -3,6 +3,7 @@ import { and, eq, isNull, min, ne, notExists } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { statement } from '../platform/database';
+import { waitForSteps } from '../platform/pipeline';
 import { notFound, Refusal } from '../platform/refusal';
 import { enterCircle, given, inRound, loadCircle } from './access';
 import type { RoundRef } from './pot';
@@ -55,7 +56,7 @@ export async function loadPayableRound(
   payerId: string,
 ) {
   // In a transaction this is one round trip, and PostgreSQL runs the two in order.
-  const [circle, [details]] = await Promise.all([
+  const [circle, [details]] = await waitForSteps([
     loadCircle(ctx, ref, lock),
     selectRoundForPayer(ctx, { userId: payerId, ...ref }),
   ]);

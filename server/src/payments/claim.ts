@@ -1,5 +1,6 @@
 import { formatNaira, type PaymentRecipient } from '@zagaye/contract';
 import type { Tx } from '../platform/context';
+import { waitForSteps } from '../platform/pipeline';
 import { Refusal } from '../platform/refusal';
 import { lockWallets } from '../wallets/read';
 import { findPayerObstacle, sumSentTodayKobo } from './payer';
@@ -13,9 +14,17 @@ interface Claim extends Asking<PaymentRecipient> {
   note?: string;
 }
 
+/** One round trip. PostgreSQL runs the two in order, so the sum is read under the lock. */
+const lockParties = (tx: Tx, payerId: string, receiverId?: string) =>
+  waitForSteps([lockWallets(tx, payerId, receiverId), sumSentTodayKobo(tx, payerId)]);
+
 /** Checks a payment under its locks, reserves all that it needs, and records it. */
 export async function claim(tx: Tx, purpose: AnyPayable, request: Claim) {
-  const { subject, terms, receiver } = await readTerms(tx, purpose, request, true);
+  const [{ subject, terms, receiver }, earlyLock] = await waitForSteps([
+    readTerms(tx, purpose, request, true),
+    // Sent right behind the subject's lock, which saves a round trip under it.
+    purpose.paysIntoPot ? lockParties(tx, request.payerId) : undefined,
+  ]);
   const { amountKobo, feeKobo, refundOf } = terms;
   if (request.amountKobo !== undefined && request.amountKobo !== amountKobo) {
     throw new Refusal(
@@ -30,11 +39,8 @@ export async function claim(tx: Tx, purpose: AnyPayable, request: Claim) {
     receiver.wallet && !refundOf && capOf(receiver.wallet) !== null
       ? receiver.wallet.userId
       : undefined;
-  // One round trip. PostgreSQL runs them in order, so the sum is read under the lock.
-  const [locked, sentTodayKobo] = await Promise.all([
-    lockWallets(tx, request.payerId, cappedUserId),
-    sumSentTodayKobo(tx, request.payerId),
-  ]);
+  const [locked, sentTodayKobo] =
+    earlyLock ?? (await lockParties(tx, request.payerId, cappedUserId));
   const payer = locked.find((wallet) => wallet.userId === request.payerId)!;
   const obstacle = findPayerObstacle(tx, payer, sentTodayKobo, terms);
   if (obstacle) throw obstacle;

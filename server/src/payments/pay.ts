@@ -3,6 +3,7 @@ import { and, eq, isNotNull, notExists, sql } from 'drizzle-orm';
 import { checkPin } from '../accounts/pin';
 import type { Context } from '../platform/context';
 import { statement, transaction, violatesUnique } from '../platform/database';
+import { createKeyedQueue } from '../platform/keyed-queue';
 import { createLookup } from '../platform/lookup';
 import { Refusal } from '../platform/refusal';
 import { wake } from '../platform/sweeps';
@@ -43,6 +44,16 @@ const selectPayerOfNewPayment = createLookup((db) =>
       ),
     ),
 );
+
+// Waiting here for a busy subject, and not on its row lock, leaves the pool to other requests.
+const claimQueue = createKeyedQueue();
+const settlementQueue = createKeyedQueue();
+
+const runQueued = <Result>(
+  queue: typeof claimQueue,
+  key: string | undefined,
+  runTask: () => Promise<Result>,
+) => (key === undefined ? runTask() : queue(key, runTask));
 
 function identify(
   purpose: AnyPayable,
@@ -88,7 +99,9 @@ export async function pay(
     await checkPin(ctx, request.payerId, request.pin, request.idempotencyKey);
     if (!(await ctx.partner.isAvailable())) throw new Refusal('service_unavailable', BANK_IS_DOWN);
     const resolved = await resolveRecipient(ctx, purpose, { ...request, ...identity });
-    claimed = await transaction(ctx, (tx) => claim(tx, purpose, resolved));
+    claimed = await runQueued(claimQueue, purpose.getQueueKey?.(resolved.recipient), () =>
+      transaction(ctx, (tx) => claim(tx, purpose, resolved)),
+    );
   } catch (error) {
     // A twin request may have claimed the key meanwhile, and caused this very refusal.
     const twin = await findEarlier(ctx, identity);
@@ -100,7 +113,9 @@ export async function pay(
 
   const { payment, main } = claimed;
   const status = await sendLeg(ctx, main, payment);
-  const settled = await settleLeg(ctx, () => purpose, main.reference, status);
+  const settled = await runQueued(settlementQueue, purpose.getQueueKey?.(payment.recipient), () =>
+    settleLeg(ctx, () => purpose, main.reference, status),
+  );
   if (settled) return settled;
 
   wake(ctx, SEND_LEGS, main.nextTryAt);

@@ -51,6 +51,10 @@ export interface PayablePurpose<
   Subject = unknown,
   Asked extends object = Recipient,
 > extends Purpose<Recipient, Subject> {
+  /** True if the receiver is never a wallet, so that the payer's can be locked before the quote. */
+  paysIntoPot?: boolean;
+  /** The id of the subject, if many users pay it at once. Their transactions then queue by it. */
+  getQueueKey?(recipient: Recipient): string;
   /** Turns what the client named into what is stored. No transaction is open: it may call out. */
   resolve?(ctx: Context, payerId: string, asked: Asked): Promise<Recipient>;
   /** The terms as they stand now, or a refusal. It changes nothing. */

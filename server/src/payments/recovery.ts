@@ -4,6 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { PLATFORM } from '../ledger/accounts';
 import type { Context } from '../platform/context';
 import { statement, transaction } from '../platform/database';
+import { waitForSteps } from '../platform/pipeline';
 import { type Sweep, wake } from '../platform/sweeps';
 import { SEND_LEGS } from './legs';
 import { CALL_LEASE_MS } from './record';
@@ -66,14 +67,13 @@ async function sendOrLookUpLeg(ctx: Context, leg: DueLeg) {
 
 /** Settles fees that the platform has received in one transaction, in the lock order of their payers. */
 const settleCollectedFees = (ctx: Context, purposeNamed: PurposeNamed, fees: DueLeg[]) =>
-  transaction(ctx, async (tx) => {
-    const settlements = fees
-      .toSorted((a, b) => (a.fromAccountId < b.fromAccountId ? -1 : 1))
-      .map((fee) => settleLeg(tx, purposeNamed, fee.reference, 'succeeded'));
-    // All must finish before a failure ends the transaction.
-    await Promise.allSettled(settlements);
-    await Promise.all(settlements);
-  });
+  transaction(ctx, (tx) =>
+    waitForSteps(
+      fees
+        .toSorted((a, b) => (a.fromAccountId < b.fromAccountId ? -1 : 1))
+        .map((fee) => settleLeg(tx, purposeNamed, fee.reference, 'succeeded')),
+    ),
+  );
 
 /**
  * Sends what the server owes (fees, payouts), and finds out what became of any transfer left

@@ -13,8 +13,8 @@ export interface HashWorkerEntry {
   execArgv?: string[];
 }
 
-// One event loop can't feed more.
-const MAX_THREADS = 4;
+// One core is left to the event loop, which can't feed more than four threads.
+const THREAD_COUNT = Math.min(4, Math.max(1, availableParallelism() - 1));
 // Against other work on its core, a hash still gets about a tenth of the time.
 const NICE_INCREMENT = 10;
 
@@ -26,7 +26,7 @@ export function createHashPool(workerEntry: HashWorkerEntry, log: Logger) {
   const pool = new Piscina<HashTask>({
     ...workerEntry,
     minThreads: 0,
-    maxThreads: Math.min(availableParallelism(), MAX_THREADS),
+    maxThreads: THREAD_COUNT,
     idleTimeout: Infinity,
     niceIncrement: NICE_INCREMENT,
     // A thread has its next task at hand, so it never waits for the event loop.

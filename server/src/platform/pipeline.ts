@@ -38,3 +38,12 @@ export function createPipeline(client: PoolClient) {
 
   return { deferStatement, commitTransaction, waitForResults };
 }
+
+/**
+ * `Promise.all` for steps that share a round trip in a transaction. It waits for every step, so none
+ * outlives the transaction, and rejects with the first one's error, which is the cause of the rest.
+ */
+export async function waitForSteps<Steps extends unknown[] | []>(steps: Steps) {
+  await Promise.allSettled(steps);
+  return Promise.all(steps);
+}

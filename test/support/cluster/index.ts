@@ -13,11 +13,15 @@ export type { ClusterServer };
 
 interface ClusterOptions extends Partial<Pick<ServerSettings, 'connections' | 'logLevel'>> {
   serverCount?: number;
+  /** A build of `server-process.ts` to run in place of its source. */
+  serverModulePath?: string;
   /** Receives each output line of each child process. The default writes it to stderr. */
   onLine?(processName: string, line: string): void;
   /** Called when a server exits without a call to its `kill`. */
   onUnexpectedExit?(processName: string, exitReason: string): void;
 }
+
+export const SERVER_SOURCE_PATH = path.join(__dirname, 'server-process.ts');
 
 const START_TIME = new Date('2030-03-05T09:00:00+01:00');
 
@@ -27,6 +31,7 @@ const printLine = (processName: string, text: string) => console.error(`${proces
 export async function startCluster(options: ClusterOptions = {}) {
   const { serverCount = 1, connections, logLevel = 'warn' } = options;
   const { onLine = printLine, onUnexpectedExit = printLine } = options;
+  const { serverModulePath = SERVER_SOURCE_PATH } = options;
   const database = await createScratchDatabase();
   const standIns = forkChild<StandInMethods>(path.join(__dirname, 'stand-ins-process.ts'), (line) =>
     onLine('stand-ins', line),
@@ -46,7 +51,7 @@ export async function startCluster(options: ClusterOptions = {}) {
       const name = `server-${servers.length + 1}`;
       const listUrls = () => listRunningServers().map((server) => server.url!);
       servers.push(
-        createClusterServer(name, settings, {
+        createClusterServer(name, serverModulePath, settings, {
           onLine: (line) => onLine(name, line),
           onUnexpectedExit: (exitReason) => onUnexpectedExit(name, exitReason),
           onAddressChange: () => standIns.callMethod('sendWebhooksTo', listUrls()),

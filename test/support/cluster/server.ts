@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { withConnection } from '../../../dev/server/database';
 import { forkChild } from './child';
 import type { ServerMethods, ServerSettings } from './server-process';
@@ -10,7 +9,12 @@ interface Listeners {
 }
 
 /** A restartable server process. Each `start` binds a new ephemeral port. */
-export function createClusterServer(name: string, settings: ServerSettings, listeners: Listeners) {
+export function createClusterServer(
+  name: string,
+  modulePath: string,
+  settings: ServerSettings,
+  listeners: Listeners,
+) {
   // application_name lets `cutConnections` select only this server's connections.
   const separator = settings.databaseUrl.includes('?') ? '&' : '?';
   const databaseUrl = `${settings.databaseUrl}${separator}application_name=${name}`;
@@ -26,7 +30,7 @@ export function createClusterServer(name: string, settings: ServerSettings, list
     async start() {
       if (disposed) throw new Error(`${name} can't start after its cluster has stopped`);
       killed = false;
-      child = forkChild<ServerMethods>(path.join(__dirname, 'server-process.ts'), listeners.onLine);
+      child = forkChild<ServerMethods>(modulePath, listeners.onLine);
       void child.exited.then((exitReason) => {
         server.url = undefined;
         if (!killed) listeners.onUnexpectedExit(exitReason);
