@@ -1,6 +1,8 @@
 import type { CodeChannel, Tier } from '@zagaye/contract';
+import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { primaryId, timeColumn } from '../platform/columns';
+import { foldText } from '../platform/text-search';
 
 export const ONE_ACCOUNT_A_NUMBER = 'one_account_a_number';
 
@@ -9,6 +11,7 @@ export const users = pgTable('users', {
   /** Null once the account is deleted, which frees the number. */
   phone: text().unique(ONE_ACCOUNT_A_NUMBER),
   displayName: text().notNull().default(''),
+  foldedName: text().generatedAlwaysAs(foldText(sql`display_name`)),
   photoUrl: text(),
   email: text(),
   codeChannel: text().$type<CodeChannel>().notNull().default('sms'),

@@ -1,11 +1,5 @@
 import { createHash } from 'node:crypto';
-import {
-  type CheckedInput,
-  type Conversation,
-  foldForSearch,
-  id,
-  type routes,
-} from '@zagaye/contract';
+import { type CheckedInput, type Conversation, id, type routes } from '@zagaye/contract';
 import { and, desc, eq, gt, lt, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
@@ -14,6 +8,7 @@ import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { readCursor, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
+import { containsText, foldText } from '../platform/text-search';
 import { directConversationId } from './conversations';
 import { membershipOf } from './membership';
 import { presentMessage } from './present';
@@ -95,29 +90,29 @@ export async function readConversation(ctx: Context, userId: string, conversatio
   return presentChat(row);
 }
 
-/** One person's chats are few, and a peer's name can change, so names are folded as they are read. */
-async function isNamed(ctx: Context, userId: string, typed: string) {
-  const names = await ctx.db
-    .select({
-      id: conversations.id,
-      name: sql<string>`coalesce(${conversations.title}, ${peers.displayName})`,
-    })
-    .from(members)
-    .innerJoin(conversations, eq(conversations.id, members.conversationId))
-    .leftJoin(peers, isPeerOf(userId))
-    .where(eq(members.userId, userId));
-  const wanted = foldForSearch(typed);
-  const ids = names.filter((row) => foldForSearch(row.name).includes(wanted)).map((row) => row.id);
-  return sql`${conversations.id} = any(${sql.param(ids)})`;
+/** Matches a group or room by its title, and a direct chat by its peer's name. */
+function hasName(ctx: Context, userId: string, search: string) {
+  const peerName = ctx.db.select({ name: peers.foldedName }).from(peers).where(isPeerOf(userId));
+  return containsText(sql`coalesce(${foldText(conversations.title)}, ${peerName})`, search);
 }
 
 /** Excludes direct chats too old to be among the next `rowCount`, so that they are not sorted. */
-function isRecentEnough(ctx: Context, userId: string, rowCount: number, beforeMs?: number) {
+function isRecentEnough(
+  ctx: Context,
+  userId: string,
+  rowCount: number,
+  beforeMs?: number,
+  condition?: SQL,
+) {
   const beforeDate = beforeMs === undefined ? 'infinity' : new Date(beforeMs).toISOString();
+  // A subquery and not a join, so that the index scan stops at the `rowCount`th match.
+  const meetsCondition =
+    condition &&
+    sql`(select ${condition} from ${conversations} where ${eq(conversations.id, members.conversationId)})`;
   const oldestDate = ctx.db
     .select({ activeOn: members.activeOn })
     .from(members)
-    .where(and(eq(members.userId, userId), lt(members.activeOn, beforeDate)))
+    .where(and(eq(members.userId, userId), lt(members.activeOn, beforeDate), meetsCondition))
     .orderBy(desc(members.activeOn))
     .offset(rowCount - 1)
     .limit(1);
@@ -130,10 +125,12 @@ export async function listConversations(
   { cursor, limit, search }: CheckedInput<typeof routes.listConversations>,
 ) {
   const key = readCursor(cursor, ListKey);
+  const matchesSearch = search ? hasName(ctx, userId, search) : undefined;
   const where = and(
     or(gt(conversations.lastSeq, 0), eq(members.listedWhileEmpty, true)),
     key && sql`(${conversations.activeAt}, ${conversations.id}) < (${new Date(key[0])}, ${key[1]})`,
-    search ? await isNamed(ctx, userId, search) : isRecentEnough(ctx, userId, limit + 1, key?.[0]),
+    matchesSearch,
+    isRecentEnough(ctx, userId, limit + 1, key?.[0], matchesSearch),
   );
   const rows = await selectChats(ctx, userId, where, limit + 1);
   return toPage(rows, limit, ({ chat }) => [chat.activeAt.getTime(), chat.id], presentChat);

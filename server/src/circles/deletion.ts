@@ -7,7 +7,15 @@ import { circleMembers, circles } from './tables';
 
 const openCirclesOf = (ctx: Context, userId: string) =>
   ctx.db
-    .select({ circle: circles, accepted: circleMembers.accepted })
+    .select({
+      circle: {
+        id: circles.id,
+        name: circles.name,
+        state: circles.state,
+        organiserId: circles.organiserId,
+      },
+      accepted: circleMembers.accepted,
+    })
     .from(circleMembers)
     .innerJoin(circles, eq(circles.id, circleMembers.circleId))
     .where(and(eq(circleMembers.userId, userId), inArray(circles.state, ['forming', 'running'])))

@@ -1,16 +1,11 @@
-import {
-  type CheckedInput,
-  foldForSearch,
-  type RoomMember,
-  RoomRole,
-  type routes,
-} from '@zagaye/contract';
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { type CheckedInput, type RoomMember, RoomRole, type routes } from '@zagaye/contract';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { personColumns } from '../accounts/people';
 import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
+import { containsText } from '../platform/text-search';
 import { isSeated, loadRoom, requireOwner, seatOf } from './seats';
 import { seats } from './tables';
 
@@ -41,9 +36,6 @@ export async function readMember(ctx: Context, roomId: string, userId: string, m
   return presentMember(row);
 }
 
-// Folded as it is read: the member limit bounds how many names that can be.
-const foldedName = sql`lower(regexp_replace(normalize(${users.displayName}, nfkd), ${'[\u0300-\u036f]'}, '', 'g'))`;
-
 async function pageOfSeats<Item>(
   ctx: Context,
   { id, search, cursor, limit }: RosterQuery,
@@ -55,7 +47,7 @@ async function pageOfSeats<Item>(
     and(
       eq(seats.roomId, id),
       standing,
-      search ? sql`strpos(${foldedName}, ${foldForSearch(search)}) > 0` : undefined,
+      search ? containsText(users.foldedName, search) : undefined,
       olderThan(seats.serial, cursor),
     ),
   )

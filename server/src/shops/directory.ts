@@ -1,5 +1,5 @@
 import type { CheckedInput, ListedShop, Page, routes } from '@zagaye/contract';
-import { and, desc, eq, exists, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, inArray, lte, type SQL, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
@@ -10,12 +10,12 @@ import { hasWords } from './word-search';
 
 const PREVIEW_ITEMS = 3;
 
-/** Each shop's newest few items among those that meet the condition. */
-function previewItems(ctx: Context, shopIds: string[], condition?: SQL) {
+/** Each shop's newest few items. */
+function previewItems(ctx: Context, shopIds: string[]) {
   const newest = ctx.db
     .select()
     .from(items)
-    .where(and(eq(items.shopId, shops.id), onSale, condition))
+    .where(and(eq(items.shopId, shops.id), onSale))
     .orderBy(desc(items.serial))
     .limit(PREVIEW_ITEMS)
     .as('newest');
@@ -33,6 +33,27 @@ function previewItems(ctx: Context, shopIds: string[], condition?: SQL) {
     .crossJoinLateral(newest)
     .where(inArray(shops.id, shopIds))
     .orderBy(desc(newest.serial));
+}
+
+/** Each shop's newest few matches. One scan serves all shops, so a rare word can use its index. */
+function previewMatches(ctx: Context, shopIds: string[], search: string) {
+  const { shopId, id, title, priceKobo, photos } = items;
+  const matches = ctx.db
+    .select({
+      shopId,
+      item: { id, title, priceKobo, photos },
+      rank: sql`row_number() over (partition by ${shopId} order by ${items.serial} desc)`.as(
+        'rank',
+      ),
+    })
+    .from(items)
+    .where(and(inArray(shopId, shopIds), onSale, hasWords(items.titleWords, search)))
+    .as('matches');
+  return ctx.db
+    .select()
+    .from(matches)
+    .where(lte(matches.rank, PREVIEW_ITEMS))
+    .orderBy(matches.rank);
 }
 
 export async function listShops(
@@ -76,8 +97,7 @@ export async function listShops(
   const shopIds = rows.map((row) => row.shop.id);
   const [newest, found] = await Promise.all([
     previewItems(ctx, shopIds),
-    // `is true` rules out the word index, which would read every shop's matches once for each shop.
-    search ? previewItems(ctx, shopIds, sql`(${hasWords(items.titleWords, search)}) is true`) : [],
+    search ? previewMatches(ctx, shopIds, search) : [],
   ]);
   function previewOf(shopId: string) {
     const isHere = (row: { shopId: string }) => row.shopId === shopId;

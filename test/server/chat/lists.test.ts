@@ -72,6 +72,20 @@ test('chats page by latest message, and are found by name without accents', asyn
   expect((await ada.attempt(routes.listConversations, { cursor: 'nonsense' })).status).toBe(400);
 });
 
+test('a search finds a chat that is older than a page of other chats', async () => {
+  const [user, match] = await Promise.all([online(world), online(world, 'Adébáyọ̀ Ọlá')]);
+  const matchId = await directChat(user, match);
+  await user.say(matchId, 'Oldest');
+  for (let count = 0; count < 3; count++) {
+    await world.advance(DAY_MS / SECOND_MS);
+    await user.say(await directChat(user, await online(world)), 'Newer');
+  }
+
+  const { items } = await user.call(routes.listConversations, { search: 'adebayo', limit: 1 });
+
+  expect(items.map(({ id }) => id)).toEqual([matchId]);
+});
+
 test('chats last active on different days page in order, one at a time', async () => {
   const ada = await online(world);
   const peers = await Promise.all(Array.from({ length: 5 }, () => online(world)));

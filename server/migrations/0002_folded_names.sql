@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "folded_name" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(display_name, nfkd), '[\u0300-\u036f]', '', 'g'))) STORED;
