@@ -14,7 +14,7 @@ interface PagedListProps<Item> extends Omit<
   query: PagedQuery<Item>;
   /** An EmptyState, for a list with no rows. */
   empty: ReactElement;
-  /** Scrolls with the rows, and also stands above `empty`. */
+  /** Scrolls with the rows, and also stands above the loading, error and empty states. */
   header?: ReactElement;
   keyExtractor: (item: Item) => string;
 }
@@ -40,34 +40,37 @@ export function PagedList<Item>({ query, empty, header, ...list }: PagedListProp
     </View>
   ) : null;
 
-  return (
+  const placeholder = (
     <QueryState query={{ ...query, data: query.currentData }}>
-      {() =>
-        items.length === 0 && !query.hasNextPage ? (
-          <ScrollView
-            refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.grow}
-          >
-            {header}
-            {empty}
-          </ScrollView>
-        ) : (
-          <VirtualList
-            data={items}
-            onEndReached={loadMore}
-            onEndReachedThreshold={1}
-            refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            // Holding the rows still would leave a new first row out of sight, above them.
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListHeaderComponent={header}
-            ListFooterComponent={more}
-            {...list}
-          />
-        )
-      }
+      {() => (
+        <ScrollView
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.grow}
+        >
+          {header}
+          {empty}
+        </ScrollView>
+      )}
     </QueryState>
+  );
+  // The header is drawn before the first page arrives, and stays mounted when it does.
+  const hasOnlyHeader = header && !query.currentData;
+  if (items.length === 0 && !query.hasNextPage && !hasOnlyHeader) return placeholder;
+
+  return (
+    <VirtualList
+      data={items}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      // Holding the rows still would leave a new first row out of sight, above them.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListFooterComponent={hasOnlyHeader ? placeholder : more}
+      {...list}
+    />
   );
 }
 

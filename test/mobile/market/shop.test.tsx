@@ -99,3 +99,13 @@ test('a long shop description is collapsed until Read more is pressed', async ()
 
   expect(screen.getByText(description).props.numberOfLines).toBeUndefined();
 });
+
+test("a shop's details are drawn while its items load", async () => {
+  const phone = createPhone();
+  phone.api.reply(routes.getShop, shop);
+
+  await renderScreen(phone, 'Shop', { shopId: shop.id });
+
+  expect(await screen.findByText('132 orders completed')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
