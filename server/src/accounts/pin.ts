@@ -4,6 +4,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../platform/context';
 import { statement, transaction } from '../platform/database';
 import { keyedHash } from '../platform/keyed-hash';
+import { createKeyedQueue } from '../platform/keyed-queue';
 import { createLookup } from '../platform/lookup';
 import { Refusal } from '../platform/refusal';
 import { lockUser, updateUser } from './me';
@@ -71,8 +72,19 @@ function wrongPin(failCount: number) {
   return new Refusal('wrong_pin', `Wrong PIN. ${tries} left.`, { triesLeft });
 }
 
+// `acceptPin` takes no lock, so it could otherwise overtake wrong guesses that are waiting for one.
+const runInVerdictOrder = createKeyedQueue();
+
+/** Clears any misses. Returns false if a parallel guess has locked the PIN. */
+async function acceptPin(ctx: Context, userId: string, now: Date) {
+  const [current] = await selectPin(ctx, { userId });
+  if (current?.failCount === 0 && !current.lockedUntil) return true;
+  const [recorded] = await recordRight(ctx, { userId, now });
+  return recorded !== undefined;
+}
+
 /**
- * Hashes first, then records the verdict in one update that applies only while unlocked. So
+ * Hashes first, then records the verdict, which counts only if the PIN is still unlocked. So
  * parallel guesses get no extra tries and parallel right PINs all pass. A wrong PIN sent again
  * under the same `attemptKey` counts once. Call it with no transaction open: a rollback would
  * forget the miss.
@@ -89,18 +101,15 @@ export async function checkPin(
   if (stored.lockedUntil && stored.lockedUntil > now) throw pinLocked(now, stored.lockedUntil);
 
   if (await ctx.hashPool.verifyHash(stored.hash, pin, { secret: pinKey(ctx) })) {
-    // Read after the hash, so that parallel wrong guesses count. With none, nothing is written.
-    const [current] = await selectPin(ctx, { userId });
-    if (current?.failCount === 0 && !current.lockedUntil) return;
-    const [recorded] = await recordRight(ctx, { userId, now });
-    if (recorded) return;
+    if (await runInVerdictOrder(userId, () => acceptPin(ctx, userId, now))) return;
   } else {
-    const [recorded] = await recordWrong(ctx, {
+    const values = {
       userId,
       now,
       miss: keyedHash(ctx, 'pin-miss', `${userId}:${attemptKey}:${pin}`),
       until: after(now, PIN_RULES.lockMinutes * MINUTE_MS),
-    });
+    };
+    const [recorded] = await runInVerdictOrder(userId, () => recordWrong(ctx, values));
     if (recorded && !recorded.lockedUntil) throw wrongPin(recorded.failCount);
   }
 

@@ -1,5 +1,6 @@
 import { routes } from '@zagaye/contract';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { withConnection } from '../../../dev/server/database';
 import { readUser } from '../../../server/src/accounts/me';
 import { checkPin } from '../../../server/src/accounts/pin';
 import { type Member, useWorld } from '../../support/server';
@@ -52,6 +53,24 @@ test('100 wrong PINs at once get five tries', async () => {
   const ada = await signUp();
   const answers = await inParallel(100, (index) => enter(ada, String(index).padStart(4, '0')));
   expect(tally(answers)).toEqual({ wrong_pin: 4, pin_locked: 96 });
+});
+
+test('a right PIN does not overtake five wrong ones that wait to be recorded', async () => {
+  const user = await signUp();
+  const verifyHash = vi.spyOn(world.ctx.hashPool, 'verifyHash');
+  onTestFinished(() => verifyHash.mockRestore());
+  let wrongAttempts, rightAttempt;
+
+  await withConnection(world.databaseUrl, async (client) => {
+    await client.query(`begin; select from users where id = '${user.id}' for no key update`);
+    wrongAttempts = inParallel(5, () => enter(user, WRONG));
+    await expect.poll(() => verifyHash).toHaveResolvedTimes(5);
+    rightAttempt = checkPin(world.ctx, user.id, user.pin).catch((refusal) => refusal.body);
+    await expect.poll(() => verifyHash).toHaveResolvedTimes(6);
+  });
+
+  await wrongAttempts;
+  expect(await rightAttempt).toMatchObject({ code: 'pin_locked' });
 });
 
 test('right PINs at once all pass', async () => {
